@@ -1,0 +1,12 @@
+export const PLAN_IDS = ['monthly', 'annual', 'lifetime'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+export const ENTITLEMENT_SOURCES = ['trial', ...PLAN_IDS, 'none'] as const;
+export type EntitlementSource = (typeof ENTITLEMENT_SOURCES)[number];
+
+export interface Entitlement {
+  pro: boolean;
+  source: EntitlementSource;
+  expiresAt: string | null;
+  checkedAt: string;
+}
