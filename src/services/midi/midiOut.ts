@@ -1,3 +1,4 @@
+import type { BluetoothMidi } from './bluetoothMidi';
 import type { MidiPort } from '../../types/midi';
 import type { Unsubscribe } from '../../types/subscription';
 
@@ -9,7 +10,7 @@ export interface MidiDestination {
 
 /**
  * `timestampMs` is on the `performance.now()` clock and defaults to the current time. Messages with
- * equal timestamps are sent in call order. A message for a disconnected output is dropped.
+ * equal timestamps are sent in call order. A message for a closed output is dropped.
  */
 export interface MidiSender {
   noteOn(destination: MidiDestination, note: number, velocity: number, timestampMs?: number): void;
@@ -26,7 +27,15 @@ export interface MidiSender {
 }
 
 export interface MidiOut extends MidiSender {
+  readonly bluetooth: BluetoothMidi;
   isSupported(): boolean;
+  /** Lists the connected outputs, including the app's virtual port. */
   listOutputs(): Promise<MidiPort[]>;
   addOutputsListener(listener: (ports: MidiPort[]) => void): Unsubscribe;
+  /** Rejects when the output is disconnected or in use. A disconnection closes the output. */
+  openOutput(outputId: string): Promise<void>;
+  /** Drops the output's scheduled messages, ends its sounding notes and releases it. */
+  closeOutput(outputId: string): void;
+  /** Android only: the audio route is about to change to the speaker, as on a headphone unplug. */
+  addAudioBecomingNoisyListener(listener: () => void): Unsubscribe;
 }
