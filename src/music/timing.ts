@@ -7,6 +7,7 @@ export const TICKS_PER_SIXTEENTH = TICKS_PER_QUARTER / 4;
 const QUARTERS_PER_WHOLE_NOTE = 4;
 const MS_PER_MINUTE = 60_000;
 
+export type SongTiming = Pick<Song, 'tempo' | 'timeSigNum' | 'timeSigDen'>;
 type BeatTempo = Pick<Song, 'tempo' | 'timeSigDen'>;
 
 /** A beat is one `timeSigDen` note. */
@@ -24,6 +25,11 @@ export function getBeatDurationMs(tempo: number): number {
 
 export function getMsPerTick(beatTempo: BeatTempo): number {
   return getBeatDurationMs(beatTempo.tempo) / getTicksPerBeat(beatTempo);
+}
+
+/** Unrounded. Divides last, so a result that is a whole number of ticks is exact. */
+export function convertMsToTicks(durationMs: number, beatTempo: BeatTempo): number {
+  return (durationMs * beatTempo.tempo * getTicksPerBeat(beatTempo)) / MS_PER_MINUTE;
 }
 
 /** Quarter notes per minute, the BPM that a MIDI host displays. It can be fractional in x/8. */
