@@ -1,0 +1,65 @@
+import { DEFAULT_CARD_SETTINGS } from '../../../music/songRecords';
+import { MAX_CARD_COUNT } from '../../../types/limits';
+import { listIndexes } from '../../../utils/numbers';
+import type { MidiNote } from '../../midi/midiFile';
+import { getMeanVelocity } from '../noteStatistics';
+import { type ChordSequence, countCards, createCardLimitError } from '../songCandidate';
+import type { Timeline } from '../timeline';
+import { type BeatGrid, createBeatGrid, getBeatIndex } from './beatGrid';
+import { createBeatProfiles } from './beatProfiles';
+import type { PathSegment } from './findBestPath';
+import { listHarmonyParts } from './harmonyParts';
+import { segmentChords } from './segmentChords';
+import { TRIAD_TEMPLATES, voiceTriad } from './triads';
+
+/** Finds the harmony across all tracks. Throws ImportError when no song could be this long. */
+export function detectChords(timeline: Timeline): ChordSequence {
+  const notes = timeline.noteTracks.flat();
+  const grid = createBeatGrid(notes, timeline.ticksPerBeat);
+  // Checked first, because the analysis allocates memory for every beat.
+  const minCardCount = countCards({ beats: grid.beatCount });
+  if (minCardCount > MAX_CARD_COUNT) throw createCardLimitError(minCardCount);
+
+  const profiles = createBeatProfiles(listHarmonyParts(timeline), grid);
+  const segments = segmentChords(profiles, timeline.timing);
+  const notesByBeat = groupNotesByBeat(notes, grid);
+  const leadInBeats = countLeadInBeats(segments, grid, timeline.timing.timeSigNum);
+
+  const spans = segments.map(({ stateIndex, startIndex, endIndex }) => {
+    const startBeat = startIndex === 0 ? -leadInBeats : startIndex;
+    const startedNotes = notesByBeat.slice(startIndex, endIndex).flat();
+    return {
+      notes: voiceTriad(TRIAD_TEMPLATES[stateIndex], profiles.slice(startIndex, endIndex)),
+      beats: endIndex - startBeat,
+      velocity:
+        startedNotes.length > 0 ? getMeanVelocity(startedNotes) : DEFAULT_CARD_SETTINGS.velocity,
+      sourceTick: Math.max(0, grid.startTick + startBeat * grid.ticksPerBeat),
+    };
+  });
+  return { spans, adjustments: [] };
+}
+
+function groupNotesByBeat(notes: readonly MidiNote[], grid: BeatGrid): MidiNote[][] {
+  const notesByBeat = listIndexes(grid.beatCount).map((): MidiNote[] => []);
+  for (const note of notes) notesByBeat[getBeatIndex(grid, note.startTick)].push(note);
+  return notesByBeat;
+}
+
+/**
+ * A song that starts with a pickup would have all its chords off the bar lines, and so off the
+ * drums. Returns the beats of leading silence to keep so that the most changes land on bar lines.
+ */
+function countLeadInBeats(
+  segments: readonly PathSegment[],
+  grid: BeatGrid,
+  beatsPerBar: number,
+): number {
+  const silentBeatCount = Math.max(0, Math.round(grid.startTick / grid.ticksPerBeat));
+  const alignedBeatCounts = listIndexes(Math.min(beatsPerBar, silentBeatCount + 1)).map(
+    (leadInBeats) =>
+      segments
+        .filter(({ startIndex }) => (startIndex + leadInBeats) % beatsPerBar === 0)
+        .reduce((total, { startIndex, endIndex }) => total + endIndex - startIndex, 0),
+  );
+  return alignedBeatCounts.indexOf(Math.max(...alignedBeatCounts));
+}

@@ -1,0 +1,87 @@
+import type { MidiEvent, MidiNote } from '../../midi/midiFile';
+import { findLastIndexAtTick } from '../findLastIndexAtTick';
+import type { Timeline } from '../timeline';
+
+/** A pedalled note has decayed after this long, even when the pedal never lifts. */
+const MAX_SUSTAIN_QUARTERS = 4;
+/** A single line has many notes outside the chord. A part that plays chords has weight 1. */
+const MELODY_WEIGHT = 0.3;
+
+type PedalEvent = Extract<MidiEvent, { type: 'sustainPedal' }>;
+
+/** The notes of one channel in one track, each lasting as long as it sounds. */
+export interface HarmonyPart {
+  notes: MidiNote[];
+  /** How much the part says about the harmony, up to 1. */
+  weight: number;
+}
+
+export function listHarmonyParts({ noteTracks, events, ticksPerQuarter }: Timeline): HarmonyPart[] {
+  const pedalChangesByChannel = groupByChannel(listPedalChanges(events));
+  const maxSustainTicks = MAX_SUSTAIN_QUARTERS * ticksPerQuarter;
+
+  return noteTracks.flatMap((trackNotes) =>
+    Array.from(groupByChannel(trackNotes), ([channel, channelNotes]) => {
+      const pedalChanges = pedalChangesByChannel.get(channel) ?? [];
+      const notes = channelNotes.map((note) => sustainNote(note, pedalChanges, maxSustainTicks));
+      return { notes, weight: getPartWeight(notes) };
+    }),
+  );
+}
+
+/** Drops repeated values, so that each channel alternates between down and up. */
+function listPedalChanges(events: readonly MidiEvent[]): PedalEvent[] {
+  const isDownByChannel = new Map<number, boolean>();
+  const pedalChanges: PedalEvent[] = [];
+  for (const event of events) {
+    if (event.type === 'sustainPedal' && event.isDown !== isDownByChannel.get(event.channel)) {
+      isDownByChannel.set(event.channel, event.isDown);
+      pedalChanges.push(event);
+    }
+  }
+  return pedalChanges;
+}
+
+function sustainNote(
+  note: MidiNote,
+  pedalChanges: readonly PedalEvent[],
+  maxSustainTicks: number,
+): MidiNote {
+  // A pedal that goes down on the tick of the note-off belongs to the next chord.
+  const changeIndex = findLastIndexAtTick(pedalChanges, note.startTick + note.durationTicks - 1);
+  const isPedalDown = changeIndex >= 0 && pedalChanges[changeIndex].isDown;
+  if (!isPedalDown || note.durationTicks >= maxSustainTicks) return note;
+
+  const releaseTick = pedalChanges.at(changeIndex + 1)?.tick ?? Infinity;
+  return { ...note, durationTicks: Math.min(releaseTick - note.startTick, maxSustainTicks) };
+}
+
+/** Rises from MELODY_WEIGHT at one sounding note on average to 1 at two or more. */
+function getPartWeight(notes: readonly MidiNote[]): number {
+  let totalNoteTicks = 0;
+  let soundingTicks = 0;
+  let soundingEndTick = 0;
+  for (const { startTick, durationTicks } of notes) {
+    const endTick = Math.max(soundingEndTick, startTick + durationTicks);
+    totalNoteTicks += durationTicks;
+    soundingTicks += endTick - Math.max(soundingEndTick, startTick);
+    soundingEndTick = endTick;
+  }
+  const meanPolyphony = soundingTicks > 0 ? totalNoteTicks / soundingTicks : 1;
+  return MELODY_WEIGHT + (1 - MELODY_WEIGHT) * Math.min(1, meanPolyphony - 1);
+}
+
+function groupByChannel<Item extends { channel: number }>(
+  items: readonly Item[],
+): Map<number, Item[]> {
+  const itemsByChannel = new Map<number, Item[]>();
+  for (const item of items) {
+    const channelItems = itemsByChannel.get(item.channel);
+    if (channelItems) {
+      channelItems.push(item);
+    } else {
+      itemsByChannel.set(item.channel, [item]);
+    }
+  }
+  return itemsByChannel;
+}
