@@ -17,7 +17,7 @@ export class SongLimitError extends Error {
   }
 }
 
-export function assertSongLimits({ sections }: Song): void {
+export function assertSongLimits({ sections }: Pick<Song, 'sections'>): void {
   if (sections.length > MAX_SECTION_COUNT) {
     throw new SongLimitError('sectionCount', sections.length, MAX_SECTION_COUNT);
   }
@@ -35,8 +35,16 @@ export function assertIntegerInRange(fieldName: string, value: number, range: In
 
 /** Trims `text`. Throws a RangeError when the result is empty or longer than `maxLength`. */
 export function parseRequiredText(fieldName: string, text: string, maxLength: number): string {
+  return parseText(fieldName, text, { min: 1, max: maxLength });
+}
+
+/** Trims `text`. Throws a RangeError when the result is longer than `maxLength`. */
+export function parseOptionalText(fieldName: string, text: string, maxLength: number): string {
+  return parseText(fieldName, text, { min: 0, max: maxLength });
+}
+
+function parseText(fieldName: string, text: string, lengthRange: IntegerRange): string {
   const trimmedText = text.trim();
-  const lengthRange = { min: 1, max: maxLength };
   assertIntegerInRange(`${fieldName} length`, countCodePoints(trimmedText), lengthRange);
   return trimmedText;
 }

@@ -1,3 +1,4 @@
+import { assertIntegerInRange, parseRequiredText } from './songLimits';
 import { DEFAULT_STRUM_FEEL_ID, isStrumFeelId } from '../seed/factoryPresets';
 import {
   CARD_BEATS_RANGE,
@@ -7,12 +8,13 @@ import {
 } from '../types/limits';
 import type { ChordCard, Meter, Section, SectionKind, Song } from '../types/song';
 import { createId } from '../utils/createId';
+import { mergeChanges } from '../utils/immutable';
 import { truncateText } from '../utils/text';
-import { assertIntegerInRange, parseRequiredText } from './songLimits';
 
 /** The settings that a new card inherits from the card before it. */
 export type CardSettings = Pick<ChordCard, 'feelMode' | 'strumFeelId' | 'velocity'>;
 export type CardFields = Pick<ChordCard, 'voicingId' | 'beats'> & Partial<CardSettings>;
+export type CardChanges = Partial<CardFields>;
 
 export const DEFAULT_TEMPO = 120;
 export const DEFAULT_METER: Meter = { timeSigNum: 4, timeSigDen: 4 };
@@ -63,7 +65,14 @@ export function createCard({
   return card;
 }
 
-export function assertValidCard(card: ChordCard): void {
+/** Returns `card` itself when no field changes. */
+export function applyCardChanges(card: ChordCard, changes: CardChanges): ChordCard {
+  const changedCard = mergeChanges(card, changes);
+  assertValidCard(changedCard);
+  return changedCard;
+}
+
+function assertValidCard(card: ChordCard): void {
   assertIntegerInRange('beats', card.beats, CARD_BEATS_RANGE);
   assertIntegerInRange('velocity', card.velocity, VELOCITY_RANGE);
   if (!isStrumFeelId(card.strumFeelId)) {

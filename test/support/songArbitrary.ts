@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { buildCard, buildSection, buildSong } from './songBuilders';
 import { DRUM_PRESETS, STRUM_FEELS } from '../../src/seed/factoryPresets';
 import { FACTORY_VOICINGS } from '../../src/seed/factoryVoicings';
 import {
@@ -9,7 +10,6 @@ import {
   VELOCITY_RANGE,
 } from '../../src/types/limits';
 import { BASS_PATTERNS, FEEL_MODES, INSTRUMENTS, SECTION_KINDS } from '../../src/types/song';
-import { buildCard, buildSection, buildSong } from './songBuilders';
 
 function createIdArbitrary(records: readonly { id: string }[]): fc.Arbitrary<string> {
   return fc.constantFrom(...records.map((record) => record.id));
