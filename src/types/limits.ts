@@ -6,6 +6,7 @@ export interface IntegerRange {
 
 export const MIDI_NOTE_RANGE: IntegerRange = { min: 0, max: 127 };
 export const MIDI_CHANNEL_RANGE: IntegerRange = { min: 1, max: 16 };
+export const MIDI_OFFSET_MS_RANGE: IntegerRange = { min: -100, max: 300 };
 export const VELOCITY_RANGE: IntegerRange = { min: 1, max: 127 };
 export const TEMPO_RANGE: IntegerRange = { min: 40, max: 240 };
 export const TIME_SIG_NUM_RANGE: IntegerRange = { min: 2, max: 7 };
