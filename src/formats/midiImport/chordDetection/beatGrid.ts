@@ -6,6 +6,8 @@ const PHASE_BIN_COUNT = 48;
 /** Onsets this many bins from a phase still support it, which absorbs human timing. */
 const PHASE_TOLERANCE_BINS = 3;
 const MAX_ACCENT_BEATS = 2;
+/** Onsets on the file's own beats count extra, so that syncopation does not move a correct grid. */
+const FILE_GRID_WEIGHT = 2;
 /** A note this early or late still belongs to the beat that it was aimed at. */
 const TIMING_TOLERANCE_BEATS = 1 / 8;
 
@@ -43,6 +45,7 @@ function estimateBeatPhase(notes: readonly MidiNote[], ticksPerBeat: number): nu
     const durationBeats = Math.min(durationTicks / ticksPerBeat, MAX_ACCENT_BEATS);
     accents[binIndex] += durationBeats / 2 ** (note / SEMITONES_PER_OCTAVE);
   }
+  accents[0] *= FILE_GRID_WEIGHT;
 
   const smoothedAccents = accents.map((_, binIndex) => {
     let total = 0;

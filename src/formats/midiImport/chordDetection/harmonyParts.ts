@@ -3,7 +3,7 @@ import { findLastIndexAtTick } from '../findLastIndexAtTick';
 import type { Timeline } from '../timeline';
 
 /** A pedalled note has decayed after this long, even when the pedal never lifts. */
-const MAX_SUSTAIN_QUARTERS = 4;
+const MAX_SUSTAIN_QUARTERS = 2;
 /** A single line has many notes outside the chord. A part that plays chords has weight 1. */
 const MELODY_WEIGHT = 0.3;
 
@@ -12,7 +12,7 @@ type PedalEvent = Extract<MidiEvent, { type: 'sustainPedal' }>;
 /** The notes of one channel in one track, each lasting as long as it sounds. */
 export interface HarmonyPart {
   notes: MidiNote[];
-  /** How much the part says about the harmony, up to 1. */
+  /** How much the part says about the harmony. The heaviest part has weight 1. */
   weight: number;
 }
 
@@ -20,13 +20,16 @@ export function listHarmonyParts({ noteTracks, events, ticksPerQuarter }: Timeli
   const pedalChangesByChannel = groupByChannel(listPedalChanges(events));
   const maxSustainTicks = MAX_SUSTAIN_QUARTERS * ticksPerQuarter;
 
-  return noteTracks.flatMap((trackNotes) =>
+  const parts = noteTracks.flatMap((trackNotes) =>
     Array.from(groupByChannel(trackNotes), ([channel, channelNotes]) => {
       const pedalChanges = pedalChangesByChannel.get(channel) ?? [];
       const notes = channelNotes.map((note) => sustainNote(note, pedalChanges, maxSustainTicks));
       return { notes, weight: getPartWeight(notes) };
     }),
   );
+  // In a choir every part is a single line, and together they are the chords.
+  const maxWeight = parts.reduce((maximum, { weight }) => Math.max(maximum, weight), 0);
+  return parts.map(({ notes, weight }) => ({ notes, weight: weight / maxWeight }));
 }
 
 /** Drops repeated values, so that each channel alternates between down and up. */

@@ -2,9 +2,9 @@ import { type BeatProfile, createPitchClassVector } from './beatProfiles';
 import { TRIAD_TEMPLATES } from './triads';
 
 // Weights are relative to one chord tone that sounds for the whole beat.
-const ROOT_BASS_WEIGHT = 0.6;
+const ROOT_BASS_WEIGHT = 0.7;
 /** The pitch classes of the surrounding beats stand in for the key. They supply a missing third. */
-const KEY_WEIGHT = 0.4;
+const KEY_WEIGHT = 0.2;
 const KEY_RADIUS_BEATS = 16;
 
 /** Returns, for each beat, how well each of TRIAD_TEMPLATES fits it. */

@@ -4,7 +4,7 @@ import { scoreTriads } from './scoreTriads';
 import type { Meter } from '../../../types/song';
 
 /** The evidence that a change needs, in chord tones that sound for a quarter note. */
-const CHANGE_PENALTY = 0.8;
+const CHANGE_PENALTY = 0.6;
 /** The fraction by which the penalty falls on a usual beat for a change, and rises on others. */
 const METRICAL_WEIGHT = 0.6;
 const METRICAL_RADIUS_BARS = 4;
