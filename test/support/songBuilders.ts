@@ -44,3 +44,13 @@ export function buildSong(overrides: Partial<Song> = {}): Song {
     ...overrides,
   };
 }
+
+/** A song with one section that holds a card for each entry of `cardOverrides`. */
+export function buildSongWithCards(
+  cardOverrides: readonly Partial<ChordCard>[],
+  songOverrides: Partial<Song> = {},
+  sectionOverrides: Partial<Section> = {},
+): Song {
+  const section = buildSection({ cards: cardOverrides.map(buildCard), ...sectionOverrides });
+  return buildSong({ sections: [section], ...songOverrides });
+}
