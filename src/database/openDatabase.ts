@@ -1,0 +1,46 @@
+import { createDatabase, type Database } from './database';
+import { MIGRATIONS } from './migrations';
+import type { OpenSqlDatabase, SqlDatabase } from './sqlDatabase';
+import { StorageError, toStorageError } from './storageError';
+import { registerFactoryVoicings } from './voicingRepository';
+
+/**
+ * Opens and migrates the database. Rejects with a `StorageError` whose code is `newerVersion`,
+ * `diskFull` or `cannotOpen`, and then leaves the stored data as it was.
+ */
+export async function openDatabase(openSqlDatabase: OpenSqlDatabase): Promise<Database> {
+  try {
+    const database = createDatabase(await openSqlDatabase());
+    const schemaVersion = await database.runQuery(readSupportedSchemaVersion);
+    // SQLite applies neither pragma inside a transaction.
+    await database.runQuery((connection) =>
+      connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL'),
+    );
+    await database.runTransaction(async (connection) => {
+      await migrateSchema(connection, schemaVersion);
+      await registerFactoryVoicings(connection);
+    });
+    return database;
+  } catch (error) {
+    const isNewerVersion = error instanceof StorageError && error.code === 'newerVersion';
+    throw isNewerVersion ? error : toStorageError(error, 'cannotOpen');
+  }
+}
+
+async function readSupportedSchemaVersion(connection: SqlDatabase): Promise<number> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  if (row.user_version > MIGRATIONS.length) {
+    throw new StorageError(
+      'newerVersion',
+      `user_version ${row.user_version} exceeds supported version ${MIGRATIONS.length}`,
+    );
+  }
+  return row.user_version;
+}
+
+async function migrateSchema(connection: SqlDatabase, schemaVersion: number): Promise<void> {
+  for (let version = schemaVersion; version < MIGRATIONS.length; version++) {
+    await connection.execAsync(MIGRATIONS[version]);
+    await connection.execAsync(`PRAGMA user_version = ${version + 1}`);
+  }
+}

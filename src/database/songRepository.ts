@@ -1,0 +1,103 @@
+import { diffSong } from './songDiff';
+import {
+  assembleSongs,
+  CHORD_CARDS,
+  SECTIONS,
+  SONGS,
+  toSongRow,
+  type CardRow,
+  type SectionRow,
+  type SongRow,
+  type StoredSong,
+} from './songRows';
+import type { SqlDatabase } from './sqlDatabase';
+import { deleteRows, insertRows, upsertRows } from './table';
+import type { Song, SongSummary } from '../types/song';
+
+export function selectSongSummaries(connection: SqlDatabase): Promise<SongSummary[]> {
+  return connection.getAllAsync<SongSummary>(
+    `SELECT id, name, updatedAt,
+       (SELECT count(*) FROM sections WHERE songId = songs.id) AS sectionCount
+     FROM songs`,
+    [],
+  );
+}
+
+/** Rejects when no song has `songId`. */
+export async function selectSong(connection: SqlDatabase, songId: string): Promise<StoredSong> {
+  const songRows = await connection.getAllAsync<SongRow>('SELECT * FROM songs WHERE id = ?', [
+    songId,
+  ]);
+  if (songRows.length === 0) {
+    throw new RangeError(`Unknown songId "${songId}"`);
+  }
+  const sectionRows = await connection.getAllAsync<SectionRow>(
+    'SELECT * FROM sections WHERE songId = ? ORDER BY "order"',
+    [songId],
+  );
+  const cardRows = await connection.getAllAsync<CardRow>(
+    `SELECT * FROM chordCards WHERE sectionId IN (SELECT id FROM sections WHERE songId = ?)
+     ORDER BY sectionId, "order"`,
+    [songId],
+  );
+  return {
+    song: assembleSongs(songRows, sectionRows, cardRows)[0],
+    sectionOrders: new Map(sectionRows.map((row) => [row.id, row.order])),
+    cardOrders: new Map(cardRows.map((row) => [row.id, row.order])),
+  };
+}
+
+export async function selectAllSongs(connection: SqlDatabase): Promise<Song[]> {
+  return assembleSongs(
+    await connection.getAllAsync('SELECT * FROM songs ORDER BY rowid', []),
+    await connection.getAllAsync('SELECT * FROM sections ORDER BY songId, "order"', []),
+    await connection.getAllAsync('SELECT * FROM chordCards ORDER BY sectionId, "order"', []),
+  );
+}
+
+export async function insertSongs(connection: SqlDatabase, songs: readonly Song[]): Promise<void> {
+  const diffs = songs.map((song) => diffSong(createEmptyBaseline(song), song));
+  const sectionRows = diffs.flatMap((diff) => diff.sectionRows);
+  const cardRows = diffs.flatMap((diff) => diff.cardRows);
+  await insertRows(connection, SONGS, songs.map(toSongRow));
+  await insertRows(connection, SECTIONS, sectionRows);
+  await insertRows(connection, CHORD_CARDS, cardRows);
+}
+
+/** Writes the song's row and the rows that differ from `stored`. Returns the next baseline. */
+export async function updateSong(
+  connection: SqlDatabase,
+  stored: StoredSong,
+  song: Song,
+): Promise<StoredSong> {
+  const diff = diffSong(stored, song);
+  await upsertRows(connection, SONGS, [toSongRow(song)]);
+  await upsertRows(connection, SECTIONS, diff.sectionRows);
+  await upsertRows(connection, CHORD_CARDS, diff.cardRows);
+  await deleteRows(connection, CHORD_CARDS, diff.deletedCardIds);
+  await deleteRows(connection, SECTIONS, diff.deletedSectionIds);
+  return {
+    song,
+    sectionOrders: updateOrders(stored.sectionOrders, diff.sectionRows, diff.deletedSectionIds),
+    cardOrders: updateOrders(stored.cardOrders, diff.cardRows, diff.deletedCardIds),
+  };
+}
+
+export function deleteSongRows(connection: SqlDatabase, songId: string): Promise<void> {
+  return deleteRows(connection, SONGS, [songId]);
+}
+
+function createEmptyBaseline(song: Song): StoredSong {
+  return { song: { ...song, sections: [] }, sectionOrders: new Map(), cardOrders: new Map() };
+}
+
+function updateOrders(
+  storedOrders: ReadonlyMap<string, number>,
+  writtenRows: readonly (SectionRow | CardRow)[],
+  deletedIds: readonly string[],
+): Map<string, number> {
+  const orders = new Map(storedOrders);
+  writtenRows.forEach((row) => orders.set(row.id, row.order));
+  deletedIds.forEach((id) => orders.delete(id));
+  return orders;
+}
