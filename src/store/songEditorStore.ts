@@ -1,0 +1,178 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { toStorageError, type StorageError } from '../database/storageError';
+import { removeCardsWithMissingVoicings } from '../music/cardEdits';
+import type { Song } from '../types/song';
+import type { Voicing } from '../types/voicing';
+import { assertStorableSong } from './data/assertStorableSong';
+import { listUnsavedDrafts, type DataContext, type SongDraft } from './data/dataContext';
+import { loadDraft, releaseSavedDrafts, saveDrafts } from './data/songDrafts';
+import { createSongHistory, type SongHistory } from './data/songHistory';
+import { reconcileSelection, type SongCursor, type SongSelection } from './data/songSelection';
+import { appendCustomVoicings, type VoicingStore } from './voicingStore';
+
+export type SongEdit = (song: Song) => Song;
+
+export interface EditOptions {
+  /** Custom voicings that the edit starts to use. They are saved in the same transaction. */
+  newVoicings?: readonly Voicing[];
+  /** Consecutive edits with the same ID, such as keystrokes in one field, form one undo step. */
+  undoGroupId?: string;
+}
+
+export interface SongEditorState extends SongSelection {
+  song: Song | null;
+  canUndo: boolean;
+  canRedo: boolean;
+  /** The last failed save, for as long as any song has unsaved edits, also after it is closed. */
+  saveError: StorageError | null;
+  openSong(songId: string): Promise<void>;
+  /** Does nothing when another song has been opened since. */
+  closeSong(songId: string): void;
+  /**
+   * Shows the edit at once and saves it; a failed save sets `saveError`. Throws and changes
+   * nothing when `edit` throws or returns an invalid song.
+   */
+  applyEdit(edit: SongEdit, options?: EditOptions): void;
+  undoEdit(): void;
+  redoEdit(): void;
+  /** Saves all unsaved edits and updates `saveError`. Never rejects. */
+  saveEdits(): Promise<void>;
+  setCursor(cursor: SongCursor | null): void;
+  setLoopedSectionId(sectionId: string | null): void;
+}
+
+export type SongEditorStore = StoreApi<SongEditorState>;
+
+/** The store, and the calls by which the song list reports its committed changes. */
+export interface SongEditor {
+  store: SongEditorStore;
+  handleDraftEdited(draft: SongDraft): void;
+  handleSongDeleted(songId: string): void;
+}
+
+interface EditingSession {
+  draft: SongDraft;
+  history: SongHistory;
+}
+
+const CLOSED_STATE = {
+  song: null,
+  cursor: null,
+  loopedSectionId: null,
+  canUndo: false,
+  canRedo: false,
+};
+
+export function createSongEditor(context: DataContext, voicingStore: VoicingStore): SongEditor {
+  let session: EditingSession | null = null;
+  let requestedSongId: string | null = null;
+
+  const store = createStore<SongEditorState>()((set) => ({
+    ...CLOSED_STATE,
+    saveError: null,
+    openSong,
+    closeSong,
+    applyEdit,
+    saveEdits,
+    undoEdit: () => applyHistoryStep('undo'),
+    redoEdit: () => applyHistoryStep('redo'),
+    setCursor: (cursor) => set({ cursor }),
+    setLoopedSectionId: (loopedSectionId) => set({ loopedSectionId }),
+  }));
+
+  function openSong(songId: string): Promise<void> {
+    requestedSongId = songId;
+    return context.database.runQuery(async (connection) => {
+      const draft = await loadDraft(context, connection, songId);
+      if (requestedSongId === songId && draft !== session?.draft) {
+        context.draftsBySongId.set(songId, draft);
+        setSession({ draft, history: createSongHistory(draft.song) });
+      }
+    });
+  }
+
+  function closeSong(songId: string): void {
+    if (requestedSongId === songId) {
+      requestedSongId = null;
+    }
+    if (session?.draft.song.id === songId) {
+      setSession(null);
+    }
+  }
+
+  function setSession(nextSession: EditingSession | null): void {
+    session = nextSession;
+    releaseSavedDrafts(context, session?.draft.song.id);
+    store.setState({ ...CLOSED_STATE, song: session?.draft.song ?? null });
+  }
+
+  function applyEdit(edit: SongEdit, { newVoicings = [], undoGroupId }: EditOptions = {}): void {
+    if (!session) {
+      throw new Error('applyEdit requires an open song');
+    }
+    const previousSong = session.draft.song;
+    const song = edit(previousSong);
+    if (song === previousSong) {
+      return;
+    }
+    assertStorableSong({ song, previousSong, newVoicings }, voicingStore.getState().voicingsById);
+    context.unsavedVoicings.push(...newVoicings);
+    appendCustomVoicings(voicingStore, newVoicings);
+    session.history.recordSong(song, undoGroupId);
+    replaceSong(session, song);
+  }
+
+  function applyHistoryStep(direction: 'undo' | 'redo'): void {
+    const song = session?.history.applyStep(direction);
+    if (session && song) {
+      replaceSong(
+        session,
+        removeCardsWithMissingVoicings(song, voicingStore.getState().voicingsById),
+      );
+    }
+  }
+
+  function replaceSong(openSession: EditingSession, song: Song): void {
+    openSession.draft.song = { ...song, updatedAt: context.getNow().toISOString() };
+    void saveEdits();
+    publishSession(openSession);
+  }
+
+  function publishSession({ draft: { song }, history }: EditingSession): void {
+    store.setState((state) => ({
+      song,
+      ...history.getAvailability(),
+      ...reconcileSelection(state, song),
+    }));
+  }
+
+  async function saveEdits(): Promise<void> {
+    try {
+      await saveDrafts(context);
+      setSaveError(null);
+    } catch (error) {
+      setSaveError(toStorageError(error, 'statementFailed'));
+    }
+  }
+
+  function setSaveError(error: StorageError | null): void {
+    store.setState({ saveError: listUnsavedDrafts(context).length > 0 ? error : null });
+  }
+
+  function handleDraftEdited(draft: SongDraft): void {
+    if (session?.draft === draft) {
+      session.history.recordSong(draft.song, undefined);
+      publishSession(session);
+    }
+    setSaveError(store.getState().saveError);
+  }
+
+  function handleSongDeleted(songId: string): void {
+    context.draftsBySongId.delete(songId);
+    closeSong(songId);
+    setSaveError(store.getState().saveError);
+  }
+
+  return { store, handleDraftEdited, handleSongDeleted };
+}
