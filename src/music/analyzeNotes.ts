@@ -14,10 +14,14 @@ export type NoteAnalysis = Pick<
   'name' | 'root' | 'quality' | 'complexity' | 'mood' | 'spacing' | 'freeTier'
 >;
 
+/** Only factory voicings are `guitar`; the other spacings follow from the span of the notes. */
+export const SPACINGS = ['close', 'open', 'wide', 'guitar'] as const;
+type Spacing = (typeof SPACINGS)[number];
+
 const TRIAD_NOTE_COUNT = 3;
 const SEVENTH_CHORD_NOTE_COUNT = 4;
 
-function getSpacing(sortedNotes: readonly number[]): string {
+function getSpacing(sortedNotes: readonly number[]): Spacing {
   const spanSemitones = sortedNotes[sortedNotes.length - 1] - sortedNotes[0];
   if (spanSemitones <= SEMITONES_PER_OCTAVE) return 'close';
   return spanSemitones < 2 * SEMITONES_PER_OCTAVE ? 'open' : 'wide';

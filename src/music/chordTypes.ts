@@ -29,7 +29,7 @@ const CHORD_FAMILIES: ChordFamily[] = [
   ['sus', 1, 'Floating', ['sus4']],
   ['sus', 1, 'Airy', ['sus2']],
   ['sus', 2, 'Floating', ['7sus4', 'maj7sus4', 'sus4add9']],
-  ['sus', 3, 'Soulful', ['9sus4', '13sus4']],
+  ['sus', 3, 'Soulful', ['9sus4', '13sus4', 'maj9sus4']],
   ['sus', 3, 'Dark', ['7sus4♭9']],
   ['dim', 1, 'Tense', ['dim']],
   ['dim', 2, 'Tense', ['dim7']],
@@ -54,3 +54,5 @@ export const CHORD_TYPES_BY_SUFFIX: ReadonlyMap<string, ChordType> = new Map(
     suffixes.map((suffix) => [suffix, { suffix, quality, complexity, mood }] as const),
   ),
 );
+
+export const CHORD_MOODS: readonly string[] = CHORD_FAMILIES.map(([, , mood]) => mood);
