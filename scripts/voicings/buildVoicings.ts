@@ -2,7 +2,7 @@ import { GUITAR_SHAPES, type GuitarShape, KEYBOARD_SHAPES, type KeyboardShape } 
 import { describeChord } from '../../src/music/analyzeNotes';
 import { CHORD_TYPES_BY_SUFFIX } from '../../src/music/chordTypes';
 import {
-  getPitchClass,
+  findOctaveFrom,
   getPitchClassName,
   PITCH_CLASSES,
   SEMITONES_PER_OCTAVE,
@@ -39,7 +39,7 @@ function buildKeyboardVoicing(shape: KeyboardShape, root: number): Voicing {
   const bassOffsets = shape.intervals.map((interval) => interval - bassInterval);
   const isClose = Math.max(...bassOffsets) <= SEMITONES_PER_OCTAVE;
   const minBassNote = isClose ? MIN_CLOSE_BASS_NOTE : MIN_SPREAD_BASS_NOTE;
-  const bassNote = minBassNote + getPitchClass(root + bassInterval - minBassNote);
+  const bassNote = findOctaveFrom(minBassNote, root + bassInterval);
   const notes = bassOffsets.map((offset) => bassNote + offset);
   return buildVoicing(shape, root, notes);
 }

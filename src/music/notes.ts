@@ -32,6 +32,11 @@ export function isBlackKey(note: number): boolean {
   return BLACK_KEY_PITCH_CLASSES.includes(getPitchClass(note));
 }
 
+/** Returns the lowest note from `minNote` up that has the pitch class of `note`. */
+export function findOctaveFrom(minNote: number, note: number): number {
+  return minNote + getPitchClass(note - minNote);
+}
+
 /** Returns the distinct notes in ascending order. */
 export function normalizeNotes(notes: readonly number[]): number[] {
   return Array.from(new Set(notes)).sort((left, right) => left - right);

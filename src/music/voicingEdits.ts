@@ -1,5 +1,12 @@
 import { identifyChord } from './identifyChord';
-import { getPitchClass, isMidiNote, MIDDLE_C, normalizeNotes, SEMITONES_PER_OCTAVE } from './notes';
+import {
+  findOctaveFrom,
+  getPitchClass,
+  isMidiNote,
+  MIDDLE_C,
+  normalizeNotes,
+  SEMITONES_PER_OCTAVE,
+} from './notes';
 import { MAX_VOICING_NOTE_COUNT } from '../types/limits';
 import type { Direction } from '../types/voicing';
 
@@ -9,7 +16,7 @@ const MAJOR_THIRD_SEMITONES = 4;
 // Semitones above the root, in the order that addNote tries them.
 const MAJOR_EXTENSION_INTERVALS = [7, 11, 2, 9];
 const MINOR_EXTENSION_INTERVALS = [7, 10, 2, 5];
-const NO_THIRD_EXTENSION_INTERVALS = [7, 10, 4, 2];
+const NO_THIRD_EXTENSION_INTERVALS = [7, 10, 2, 9];
 
 /**
  * Moves the lowest note up an octave or the highest down, and on by octaves past occupied pitches.
@@ -66,12 +73,6 @@ function insertNote(notes: readonly number[], note: number): number[] | null {
   return normalizeNotes([...notes, note]);
 }
 
-/** Returns the first note above all of `notes` that has the pitch class of `note`. */
-function transposeAbove(notes: readonly number[], note: number): number {
-  const minNote = Math.max(...notes) + 1;
-  return minNote + getPitchClass(note - minNote);
-}
-
 function getExtensionIntervals(intervals: readonly number[]): number[] {
   if (intervals.includes(MAJOR_THIRD_SEMITONES)) return MAJOR_EXTENSION_INTERVALS;
   if (intervals.includes(MINOR_THIRD_SEMITONES)) return MINOR_EXTENSION_INTERVALS;
@@ -80,15 +81,15 @@ function getExtensionIntervals(intervals: readonly number[]): number[] {
 
 function findExtensionNote(sortedNotes: readonly number[]): number | undefined {
   const root = identifyChord(sortedNotes)?.root ?? getPitchClass(sortedNotes[0]);
-  const intervals = normalizeNotes(sortedNotes.map((note) => getPitchClass(note - root)));
-  const extensionInterval = getExtensionIntervals(intervals)
+  const intervals = sortedNotes.map((note) => getPitchClass(note - root));
+  const minNote = Math.max(...sortedNotes) + 1;
+  return getExtensionIntervals(intervals)
     .filter((interval) => !intervals.includes(interval))
-    .find((interval) => identifyChord(normalizeNotes([...intervals, interval]))?.root === 0);
-  return extensionInterval === undefined
-    ? undefined
-    : transposeAbove(sortedNotes, root + extensionInterval);
+    .map((interval) => findOctaveFrom(minNote, root + interval))
+    .find((note) => identifyChord([...sortedNotes, note])?.root === root);
 }
 
 function findDoublingNote(notes: readonly number[]): number {
-  return Math.min(...notes.map((note) => transposeAbove(notes, note)));
+  const minNote = Math.max(...notes) + MINOR_THIRD_SEMITONES;
+  return Math.min(...notes.map((note) => findOctaveFrom(minNote, note)));
 }
