@@ -1,41 +1,12 @@
-import { type ChordSymbol, isCompleteSymbol, parseChordSymbol } from './chordSymbols';
+import type { ChordSymbol } from './chordSymbols';
+import type { SearchEntry } from './searchIndex';
 import type { SearchQuery } from './searchQuery';
-import { normalizeSearchText } from './searchText';
-import type { Voicing } from '../types/voicing';
 
 /** A lower rank is listed first. */
 export const MATCH_RANKS = { exact: 0, inversion: 1, extension: 2, namePrefix: 3, partial: 4 };
 
-interface SearchEntry {
-  name: string;
-  /** Null when the name is free text. */
-  symbol: ChordSymbol | null;
-  mood: string;
-  spacing: string;
-}
-
 const MAJOR_SUFFIX = 'maj';
 const MINOR_SUFFIX = 'm';
-
-// An edit replaces the voicing object, so an entry is never stale.
-const entriesByVoicing = new WeakMap<Voicing, SearchEntry>();
-
-/** Parses the name of `voicing` on the first call and caches the result. */
-export function getSearchEntry(voicing: Voicing): SearchEntry {
-  const cachedEntry = entriesByVoicing.get(voicing);
-  if (cachedEntry) return cachedEntry;
-
-  const name = normalizeSearchText(voicing.name);
-  const symbol = parseChordSymbol(name);
-  const entry = {
-    name,
-    symbol: isCompleteSymbol(symbol) ? symbol : null,
-    mood: voicing.mood.toLowerCase(),
-    spacing: voicing.spacing,
-  };
-  entriesByVoicing.set(voicing, entry);
-  return entry;
-}
 
 function isSameSuffix(left: string, right: string): boolean {
   return (left || MAJOR_SUFFIX) === (right || MAJOR_SUFFIX);
@@ -89,8 +60,7 @@ function rankAsText(entry: SearchEntry, query: SearchQuery): number | null {
   return query.words.every((word) => matchesWord(entry, word)) ? MATCH_RANKS.partial : null;
 }
 
-/** Returns one of MATCH_RANKS, or null when `voicing` does not match. */
-export function rankVoicing(voicing: Voicing, query: SearchQuery): number | null {
-  const entry = getSearchEntry(voicing);
+/** Returns one of MATCH_RANKS, or null when `entry` does not match. */
+export function rankSearchEntry(entry: SearchEntry, query: SearchQuery): number | null {
   return rankAsChord(entry, query) ?? rankAsText(entry, query);
 }

@@ -1,5 +1,6 @@
-import { parseSearchQuery, type SearchQuery } from './searchQuery';
-import { getSearchEntry, MATCH_RANKS, rankVoicing } from './searchRanking';
+import { getSearchEntries } from './searchIndex';
+import { parseSearchQuery } from './searchQuery';
+import { MATCH_RANKS, rankSearchEntry } from './searchRanking';
 import { normalizeSearchText } from './searchText';
 import type { Complexity, Quality, Voicing } from '../types/voicing';
 import { truncateText } from '../utils/text';
@@ -16,30 +17,32 @@ export interface VoicingFilter {
 /** Longer than any name or spoken chord. Bounds the work that pasted text can cause. */
 const MAX_QUERY_LENGTH = 100;
 
-function searchVoicings(voicings: readonly Voicing[], query: SearchQuery): Voicing[] {
-  const matchesByRank = Object.values(MATCH_RANKS).map((): Voicing[] => []);
-  for (const voicing of voicings) {
-    const rank = rankVoicing(voicing, query);
-    if (rank !== null) matchesByRank[rank].push(voicing);
-  }
-  return matchesByRank.flat();
+function createFieldPredicate(filter: VoicingFilter): (voicing: Voicing) => boolean {
+  const { root = null, quality = null, complexity = null, isCustomOnly } = filter;
+  return (voicing) =>
+    (root === null || voicing.root === root) &&
+    (quality === null || voicing.quality === quality) &&
+    (complexity === null || voicing.complexity === complexity) &&
+    !(isCustomOnly && voicing.isFactory);
 }
 
 /** Parses the names while the list is idle, which the first keystroke would otherwise do. */
 export function prepareVoicingSearch(voicings: readonly Voicing[]): void {
-  voicings.forEach(getSearchEntry);
+  getSearchEntries(voicings);
 }
 
 /** Lists the best matches of `query` first. Equal matches keep their order in `voicings`. */
 export function filterVoicings(voicings: readonly Voicing[], filter: VoicingFilter): Voicing[] {
-  const { query = '', root = null, quality = null, complexity = null, isCustomOnly } = filter;
-  const candidates = voicings.filter(
-    (voicing) =>
-      (root === null || voicing.root === root) &&
-      (quality === null || voicing.quality === quality) &&
-      (complexity === null || voicing.complexity === complexity) &&
-      !(isCustomOnly && voicing.isFactory),
-  );
-  const text = normalizeSearchText(truncateText(query, MAX_QUERY_LENGTH));
-  return text === '' ? candidates : searchVoicings(candidates, parseSearchQuery(text));
+  const matchesFields = createFieldPredicate(filter);
+  const text = normalizeSearchText(truncateText(filter.query ?? '', MAX_QUERY_LENGTH));
+  if (text === '') return voicings.filter(matchesFields);
+
+  const query = parseSearchQuery(text);
+  const entries = getSearchEntries(voicings);
+  const matchesByRank = Object.values(MATCH_RANKS).map((): Voicing[] => []);
+  voicings.forEach((voicing, index) => {
+    const rank = matchesFields(voicing) ? rankSearchEntry(entries[index], query) : null;
+    if (rank !== null) matchesByRank[rank].push(voicing);
+  });
+  return matchesByRank.flat();
 }
