@@ -1,0 +1,133 @@
+import { getPitchClass } from '../../src/music/notes';
+import { predictTonic, rankNextChords } from '../../src/music/prediction/predictors';
+import {
+  getRelativeTriad,
+  transposeTriad,
+  TRIAD_INDEXES,
+  type TriadIndex,
+} from '../../src/music/prediction/triads';
+import type { TransitionModel } from '../../src/types/transitions';
+import { splitFoldsByArtist } from '../transitions/artistFolds';
+import { fitTransitionModel } from '../transitions/fitTransitionModel';
+import { type CorpusSong, readCorpusSongs } from '../transitions/progressionCorpus';
+
+const FOLD_COUNT = 5;
+const SUGGESTION_COUNT = 3;
+const OPENING_CHORD_COUNT = 8;
+
+/** Whether each predictor was correct on one test case. */
+interface Outcome {
+  model: boolean;
+  baseline: boolean;
+}
+
+interface SongOutcomes {
+  /** One per chord after the first. */
+  nextChords: Outcome[];
+  tonic: Outcome;
+}
+
+interface Metric {
+  name: string;
+  baselineName: string;
+  /** Reported, but not a failure when missed. */
+  aimPercent: number;
+  /** The check fails unless the model exceeds the baseline by more than this. */
+  minMarginPoints: number;
+  selectOutcomes: (outcomes: SongOutcomes) => Outcome[];
+}
+
+const METRICS: Metric[] = [
+  {
+    name: 'Top-3 next chord, first eight chords',
+    baselineName: 'fixed in-key list',
+    aimPercent: 80,
+    minMarginPoints: 10,
+    selectOutcomes: ({ nextChords }) => nextChords.slice(0, OPENING_CHORD_COUNT - 1),
+  },
+  {
+    name: 'Top-3 next chord, whole songs',
+    baselineName: 'fixed in-key list',
+    aimPercent: 93,
+    minMarginPoints: 25,
+    selectOutcomes: ({ nextChords }) => nextChords,
+  },
+  {
+    name: 'Tonic from the first eight chords',
+    baselineName: "first chord's root",
+    aimPercent: 85,
+    minMarginPoints: 0,
+    selectOutcomes: ({ tonic }) => [tonic],
+  },
+];
+
+/** Returns the triads relative to the tonic, most frequent first. */
+function fitFixedList(songs: readonly CorpusSong[]): TriadIndex[] {
+  const counts = TRIAD_INDEXES.map(() => 0);
+  for (const { progression, tonic } of songs) {
+    for (const chord of progression) counts[getRelativeTriad(chord, tonic)] += 1;
+  }
+  return [...TRIAD_INDEXES].sort((left, right) => counts[right] - counts[left]);
+}
+
+/** Only the baseline is given the song's tonic. */
+function evaluateSong(
+  { progression, tonic }: CorpusSong,
+  model: TransitionModel,
+  fixedList: readonly TriadIndex[],
+): SongOutcomes {
+  const inKeyList = fixedList.map((chord) => transposeTriad(chord, tonic));
+  const nextChords = progression.slice(1).map((expectedChord, lastIndex) => {
+    const modelRanking = rankNextChords(progression.slice(0, lastIndex + 1), model.nextChord);
+    const baselineRanking = inKeyList.filter((chord) => chord !== progression[lastIndex]);
+    return {
+      model: modelRanking.slice(0, SUGGESTION_COUNT).includes(expectedChord),
+      baseline: baselineRanking.slice(0, SUGGESTION_COUNT).includes(expectedChord),
+    };
+  });
+  return {
+    nextChords,
+    tonic: {
+      model: predictTonic(progression.slice(0, OPENING_CHORD_COUNT), model.tonic) === tonic,
+      baseline: getPitchClass(progression[0]) === tonic,
+    },
+  };
+}
+
+function crossValidate(songs: readonly CorpusSong[]): SongOutcomes[] {
+  const folds = splitFoldsByArtist(songs, FOLD_COUNT);
+  return folds.flatMap((testSongs) => {
+    const trainingSongs = folds.filter((fold) => fold !== testSongs).flat();
+    const model = fitTransitionModel(trainingSongs);
+    const fixedList = fitFixedList(trainingSongs);
+    return testSongs.map((song) => evaluateSong(song, model, fixedList));
+  });
+}
+
+function getAccuracyPercent(outcomes: readonly Outcome[], predictor: keyof Outcome): number {
+  return (100 * outcomes.filter((outcome) => outcome[predictor]).length) / outcomes.length;
+}
+
+function checkMetric(metric: Metric, outcomes: readonly Outcome[]): string[] {
+  const { name, baselineName, aimPercent, minMarginPoints } = metric;
+  const modelPercent = getAccuracyPercent(outcomes, 'model');
+  const baselinePercent = getAccuracyPercent(outcomes, 'baseline');
+  const aimStatus = modelPercent >= aimPercent ? 'met' : 'not met';
+  console.log(
+    `  ${name}: ${modelPercent.toFixed(1)}% of ${outcomes.length} ` +
+      `(${baselineName} ${baselinePercent.toFixed(1)}%; aim ${aimPercent}% ${aimStatus})`,
+  );
+  return modelPercent - baselinePercent > minMarginPoints
+    ? []
+    : [`${name}: the margin over the ${baselineName} is not above ${minMarginPoints} points`];
+}
+
+/** Prints the cross-validated accuracy of suggestions and key detection, and returns the failures. */
+export function checkSuggestions(corpusDirectory: string): string[] {
+  const songs = readCorpusSongs(corpusDirectory);
+  console.log(`Suggestions: ${songs.length} songs, ${FOLD_COUNT}-fold cross-validation by artist`);
+  const songOutcomes = crossValidate(songs);
+  return METRICS.flatMap((metric) =>
+    checkMetric(metric, songOutcomes.flatMap(metric.selectOutcomes)),
+  );
+}
