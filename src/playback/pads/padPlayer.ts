@@ -1,0 +1,120 @@
+import type { PadClip } from './padClip';
+import { createPadClipSet } from './padClipSet';
+import { getRingDurationMs, type PadConfiguration } from './padConfiguration';
+import { createPadMidi } from './padMidi';
+import type { CancelTimer } from '../../services/audio/clock';
+import { hasLocalSound } from '../midi/midiRouting';
+import type { PlaybackContext } from '../playbackContext';
+
+export interface PadControls {
+  /** Call on every change. Only the pads whose sound changed are mixed again. */
+  configure(configuration: PadConfiguration): void;
+  /** Presses are ignored until Jam has focus. Losing it ends every chord and frees the players. */
+  setFocused(isFocused: boolean): void;
+  /** Touch-down. A pad that is not in the configuration is ignored. */
+  press(padId: string, velocity: number): void;
+  /** Touch-up: ends the chord only when sustain is enabled. */
+  release(padId: string): void;
+  /** A cancelled touch: ends the chord in both modes. */
+  cancel(padId: string): void;
+}
+
+interface PadPlayer extends PadControls {
+  setForeground(isForeground: boolean): void;
+  applyRouting(): void;
+  stopAll(): void;
+  dispose(): void;
+}
+
+export function createPadPlayer(context: PlaybackContext): PadPlayer {
+  const { audio, midiOut, getRouting, reportError } = context;
+  const clipSet = createPadClipSet(context);
+  const midi = createPadMidi(midiOut, audio.clock);
+  const soundingClipsByPadId = new Map<string, PadClip>();
+  const visibility = { isFocused: false, isForeground: true };
+  let isSustainEnabled = false;
+  let ringDurationMs = 0;
+  let pressCount = 0;
+  let cancelRingTimeout: CancelTimer | null = null;
+
+  function isActive(): boolean {
+    return visibility.isFocused && visibility.isForeground;
+  }
+
+  /** Ends the pads' MIDI notes and returns their clips, which are still audible. */
+  function endMidiNotes(padIds: readonly string[]): PadClip[] {
+    const clips = padIds.flatMap((padId) => soundingClipsByPadId.get(padId) ?? []);
+    padIds.forEach((padId) => soundingClipsByPadId.delete(padId));
+    clips.forEach((clip) => midi.endNotes(clip.notes));
+    return clips;
+  }
+
+  function stopPads(padIds: readonly string[]): void {
+    endMidiNotes(padIds).forEach((clip) => clip.stop());
+  }
+
+  function listSoundingPadIds(): string[] {
+    return [...soundingClipsByPadId.keys()];
+  }
+
+  function stopAll(): void {
+    cancelRingTimeout?.();
+    stopPads(listSoundingPadIds());
+  }
+
+  function updatePlayers(): void {
+    if (!isActive()) stopAll();
+    clipSet.setPlayersLoaded(isActive() && hasLocalSound(getRouting()));
+  }
+
+  function press(padId: string, velocity: number): void {
+    const clip = clipSet.getClip(padId, pressCount);
+    if (!clip || !isActive()) return;
+    pressCount += 1;
+
+    // Player calls can block, so every MIDI message goes out before the first of them.
+    const replacedClips = endMidiNotes(isSustainEnabled ? [padId] : listSoundingPadIds());
+    midi.startNotes(clip.notes, velocity);
+    soundingClipsByPadId.set(padId, clip);
+
+    replacedClips.forEach((replacedClip) => replacedClip.stop());
+    if (hasLocalSound(getRouting())) clip.start(velocity).catch(reportError);
+
+    // The note-offs are not queued ahead, because they would end the same pitches of the next pad.
+    cancelRingTimeout?.();
+    if (!isSustainEnabled) cancelRingTimeout = audio.clock.setTimeout(stopAll, ringDurationMs);
+  }
+
+  return {
+    configure(configuration) {
+      if (configuration.isSustainEnabled !== isSustainEnabled) stopAll();
+      const padIds = configuration.pads.map((pad) => pad.id);
+      stopPads(listSoundingPadIds().filter((padId) => !padIds.includes(padId)));
+      isSustainEnabled = configuration.isSustainEnabled;
+      ringDurationMs = getRingDurationMs(configuration);
+      clipSet.configure(configuration);
+    },
+    setFocused(isFocused) {
+      visibility.isFocused = isFocused;
+      updatePlayers();
+    },
+    setForeground(isForeground) {
+      visibility.isForeground = isForeground;
+      updatePlayers();
+    },
+    applyRouting() {
+      midi.setOutputs(getRouting().outputs);
+      updatePlayers();
+    },
+    press,
+    release(padId) {
+      if (isSustainEnabled) stopPads([padId]);
+    },
+    cancel: (padId) => stopPads([padId]),
+    stopAll,
+    dispose() {
+      stopAll();
+      clipSet.discardClips();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { commitSegment, type SessionState } from './sessionState';
+import { getMsPerTick } from '../../music/timing';
+
+const MAX_DRIFT_MS = 30;
+const MAX_DRIFT_READING_COUNT = 3;
+
+/** Moves the playhead and MIDI later by `driftMs`, from the next bar line. */
+export function shiftClockAnchor(state: SessionState, driftMs: number): void {
+  const { audio, timeline, midiScheduler } = state;
+  const barTick = timeline.findBarTickFrom(audio.clock.getTimeMs() + midiScheduler.getLeadMs());
+  if (barTick === null) return;
+  commitSegment(state, {
+    program: timeline.getSegment(barTick).program,
+    startTick: barTick,
+    startSongTick: timeline.getSongTick(barTick),
+    startTimeMs: timeline.getTimeMs(barTick) + driftMs,
+  });
+}
+
+/** Positive when the audio is behind the clock. Null when the two cannot be compared. */
+function measureDriftMs({
+  audio,
+  timeline,
+  source,
+  isSwitchingSource,
+}: SessionState): number | null {
+  const { program, startTimeMs } = timeline.getLastSegment();
+  if (isSwitchingSource || !program.isAudible || audio.clock.getTimeMs() < startTimeMs) return null;
+
+  const audioSongTick = source.readSongTick();
+  const driftTicks =
+    timeline.getSongTick(timeline.getTick(audio.clock.getTimeMs())) - audioSongTick;
+  const passTicks = program.range.durationTicks;
+  const wholePassTicks = program.isLooping ? Math.round(driftTicks / passTicks) * passTicks : 0;
+  return (driftTicks - wholePassTicks) * getMsPerTick(program.arrangement);
+}
+
+/** Returns a function that takes one reading. Three consecutive bad readings move the anchor. */
+export function createDriftCheck(state: SessionState): () => void {
+  let badReadingCount = 0;
+  return () => {
+    const driftMs = measureDriftMs(state) ?? 0;
+    badReadingCount = Math.abs(driftMs) > MAX_DRIFT_MS ? badReadingCount + 1 : 0;
+    if (badReadingCount < MAX_DRIFT_READING_COUNT) return;
+    badReadingCount = 0;
+    shiftClockAnchor(state, driftMs);
+  };
+}
