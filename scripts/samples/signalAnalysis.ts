@@ -35,7 +35,18 @@ function getPowerAtFrequency(signal: Float32Array, frequencyHz: number): number 
   return current ** 2 + previous ** 2 - coefficient * current * previous;
 }
 
-/** Whole cents from `note` to the spectral peak near it, for a signal that starts at its onset. */
+/** A low string's fundamental is weak and up to 15 cents off its overtones, which set its pitch. */
+function getHarmonicPower(signal: Float32Array, fundamentalHz: number): number {
+  const overtonesHz = [2 * fundamentalHz, 3 * fundamentalHz].filter(
+    (frequencyHz) => frequencyHz < SAMPLE_RATE_HZ / 2,
+  );
+  return [fundamentalHz, ...overtonesHz].reduce(
+    (power, frequencyHz) => power + getPowerAtFrequency(signal, frequencyHz),
+    0,
+  );
+}
+
+/** Whole cents from `note` to the pitch heard near it, for a signal that starts at its onset. */
 export function measureCentsOffset(signal: Signal, note: number): number {
   const excerpt = signal.subarray(PITCH_WINDOW_START_FRAME, PITCH_WINDOW_END_FRAME);
   const hannWindowed = Float32Array.from(
@@ -44,7 +55,7 @@ export function measureCentsOffset(signal: Signal, note: number): number {
   );
   const candidateCents = listIntegers(SEARCH_RANGE_CENTS);
   const powers = candidateCents.map((cents) =>
-    getPowerAtFrequency(hannWindowed, A4_FREQUENCY_HZ * 2 ** ((note - A4_NOTE + cents / 100) / 12)),
+    getHarmonicPower(hannWindowed, A4_FREQUENCY_HZ * 2 ** ((note - A4_NOTE + cents / 100) / 12)),
   );
   return candidateCents[powers.indexOf(Math.max(...powers))];
 }
