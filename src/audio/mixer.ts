@@ -1,5 +1,6 @@
-import { type BarContext, mixBar, planBars } from './bars';
+import { planBars } from './barPlans';
 import { type ChordClipRequest, mixChordClip, type WavClip } from './clips';
+import { type BarContext, mixBar } from './mixBar';
 import { createMixerCaches, type MixerCaches } from './pcmCache';
 import { createSampleBank, type SampleLoader } from './sampleBank';
 import { type ChunkWriter, type RenderOptions, streamTimeline } from './streamTimeline';
@@ -104,7 +105,6 @@ export function createMixer(
       for (const bar of planBars(timeline)) {
         if (signal?.aborted) return;
         await mixBar(bar, context);
-        await context.yieldIfDue();
       }
     },
     streamSong(arrangement, writeChunk, options) {

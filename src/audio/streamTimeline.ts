@@ -1,11 +1,5 @@
-import {
-  type BarContext,
-  copyBarOutput,
-  crossfadeIntoBar,
-  getFrameAtTick,
-  mixBar,
-  planBars,
-} from './bars';
+import { getFrameAtTick, planBars } from './barPlans';
+import { type BarContext, crossfadeIntoPreRoll, mixBar, type MixedBar } from './mixBar';
 import type { Timeline } from './timeline';
 import { createWavHeader, getPcmBytes } from './wav';
 
@@ -25,28 +19,24 @@ export async function streamTimeline(
   context: BarContext,
   { signal, onProgress }: RenderOptions = {},
 ): Promise<boolean> {
-  await writeChunk(createWavHeader(getFrameAtTick(timeline, timeline.durationTicks)));
+  async function writeBar(bar: MixedBar, nextBar?: MixedBar): Promise<void> {
+    if (nextBar) crossfadeIntoPreRoll(bar.pcm, nextBar.preRoll);
+    await writeChunk(getPcmBytes(bar.pcm));
+  }
 
-  // A bar is written one iteration late, because its ending depends on the next bar's pre-roll.
-  let pendingOutput: Int16Array | undefined;
-  let firstMixedPcm: Int16Array | undefined;
+  await writeChunk(createWavHeader(getFrameAtTick(timeline, timeline.durationTicks)));
+  let firstBar: MixedBar | undefined;
+  let previousBar: MixedBar | undefined;
   let mixedBarCount = 0;
-  for (const bar of planBars(timeline)) {
-    const mixedPcm = await mixBar(bar, context);
-    await context.yieldIfDue();
+  for (const barPlan of planBars(timeline)) {
+    const bar = await mixBar(barPlan, context);
     if (signal?.aborted) return false;
-    await writePendingOutput(mixedPcm);
-    pendingOutput = copyBarOutput(bar, mixedPcm);
-    firstMixedPcm ??= mixedPcm;
+    if (previousBar) await writeBar(previousBar, bar);
+    firstBar ??= bar;
+    previousBar = bar;
     mixedBarCount += 1;
     onProgress?.(mixedBarCount / timeline.bars.length);
   }
-  await writePendingOutput(timeline.isLoop ? firstMixedPcm : undefined);
+  if (previousBar) await writeBar(previousBar, timeline.isLoop ? firstBar : undefined);
   return true;
-
-  async function writePendingOutput(nextMixedPcm: Int16Array | undefined): Promise<void> {
-    if (!pendingOutput) return;
-    if (nextMixedPcm) crossfadeIntoBar(pendingOutput, nextMixedPcm);
-    await writeChunk(getPcmBytes(pendingOutput));
-  }
 }

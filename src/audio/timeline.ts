@@ -8,7 +8,7 @@ import { listIndexes, listIntegers } from '../utils/numbers';
 export const MAX_FILE_DURATION_MS = 10 * 60_000;
 const MIN_LOOP_DURATION_MS = 60_000;
 /** The longest that a voice sounds after its note ends: a drum hit outlasts every release ramp. */
-const MAX_TAIL_MS = DRUM_DURATION_MS;
+export const MAX_TAIL_MS = DRUM_DURATION_MS;
 
 export interface TimelineNote extends NoteEvent {
   setName: SampleSetName;

@@ -9,11 +9,11 @@ import { FRAMES_PER_MS } from './wav';
 export const DRUM_DURATION_MS = 300;
 
 const MIX_SETTINGS: Record<SampleSetName, { gain: number; releaseMs: number }> = {
-  piano: { gain: 1, releaseMs: 100 },
-  electricPiano: { gain: 1, releaseMs: 70 },
-  guitar: { gain: 1, releaseMs: 80 },
-  bass: { gain: 1.3, releaseMs: 30 },
-  drums: { gain: 1, releaseMs: 0 },
+  piano: { gain: 1.3, releaseMs: 100 },
+  electricPiano: { gain: 1.2, releaseMs: 70 },
+  guitar: { gain: 1.3, releaseMs: 80 },
+  bass: { gain: 1.4, releaseMs: 30 },
+  drums: { gain: 1.15, releaseMs: 0 },
 };
 
 /** One sounding note. Frames are integers; `startFrame` is negative if it began before the mix. */
