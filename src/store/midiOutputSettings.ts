@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { MIDI_CHANNEL_RANGE } from '../types/limits';
 import type { MidiOutput, MidiPort } from '../types/midi';
+import { parseJson } from '../utils/parseJson';
 
 export type MidiOutputSettings = Pick<MidiOutput, 'channel' | 'clockOut' | 'enabled'>;
 export type SettingsByOutputId = Partial<Record<string, MidiOutputSettings>>;
@@ -25,12 +26,7 @@ export function getDefaultOutputSettings(port: MidiPort): MidiOutputSettings {
 /** Invalid stored text counts as no settings. A storage failure rejects. */
 export async function readOutputSettings(storage: KeyValueStorage): Promise<SettingsByOutputId> {
   const json = await storage.getItem(STORAGE_KEY);
-  if (json === null) return {};
-  try {
-    return settingsSchema.parse(JSON.parse(json));
-  } catch {
-    return {};
-  }
+  return settingsSchema.safeParse(parseJson(json)).data ?? {};
 }
 
 /** Merges with the stored settings, so a failed read at launch cannot erase other outputs. */
