@@ -31,10 +31,11 @@ function getTransposedVoicing(voicingId: string, semitones: number): Voicing {
   const transposedVoicing = listChordVoicings(getPitchClass(voicing.root + semitones), notes).find(
     (candidate) => getShapeKey(candidate) === getShapeKey(voicing),
   );
-  if (!transposedVoicing)
+  if (!transposedVoicing) {
     throw new RangeError(
       `No factory voicing has the shape of "${voicingId}" ${semitones} semitones up`,
     );
+  }
   return transposedVoicing;
 }
 

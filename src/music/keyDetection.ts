@@ -6,6 +6,7 @@ import { getThirdQuality, getUsedPitchClasses, reduceToTriads } from './voicingT
 import { TRANSITION_MODEL } from '../seed/chordTransitions';
 import type { Voicing } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';
+import { memoize } from '../utils/memoize';
 
 export interface MusicalKey {
   /** Pitch class, 0-11. */
@@ -22,6 +23,10 @@ const RELATIVE_MAJOR_SEMITONES = 3;
 /** The key's own scale, then the two that differ from it by one note (Dorian, Mixolydian). */
 const SCALE_OFFSETS_SEMITONES = [0, 5, 7];
 
+function listPitchClassSets(voicings: readonly Voicing[]): PitchClassSet[] {
+  return voicings.map(memoize(({ notes }) => getPitchClassSet(notes)));
+}
+
 function detectMode(
   tonic: number,
   triads: readonly Triad[],
@@ -34,7 +39,7 @@ function detectMode(
 }
 
 function detectScaleRoot(defaultScaleRoot: number, voicings: readonly Voicing[]): number {
-  const chordSets = voicings.map(({ notes }) => getPitchClassSet(notes));
+  const chordSets = listPitchClassSets(voicings);
   const scaleRoots = SCALE_OFFSETS_SEMITONES.map((offset) =>
     getPitchClass(defaultScaleRoot + offset),
   );
@@ -75,7 +80,7 @@ export function createKeyFitPredicate(
   const allowedSets = [
     getMajorScale(key.scaleRoot),
     getPitchClassSet(DOMINANT_SEVENTH_INTERVALS.map((interval) => key.tonic + interval)),
-    ...new Set(usedVoicings.map(({ notes }) => getPitchClassSet(notes))),
+    ...new Set(listPitchClassSets(usedVoicings)),
   ];
   return ({ notes }) => {
     const pitchClasses = getPitchClassSet(notes);

@@ -4,6 +4,7 @@ import { listSongVoicings, replaceSongVoicings } from './songVoicings';
 import type { Song } from '../types/song';
 import type { Voicing, VoicingsById } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';
+import { memoize } from '../utils/memoize';
 
 /** The sequence with the least movement among those that end on `voicing`. */
 interface VoicingPath {
@@ -44,9 +45,10 @@ function listPathVoicingIds(lastPath: VoicingPath): string[] {
  * movement across the song is least (Viterbi). Returns `song` itself when it is already optimal.
  */
 export function optimizeVoiceLeading(song: Song, voicingsById: VoicingsById): Song {
-  const paths = listSongVoicings(song, voicingsById).reduce<VoicingPath[]>(
-    (previousPaths, voicing) =>
-      listCandidates(voicing).map((candidate) => extendBestPath(previousPaths, candidate)),
+  const candidatesByCard = listSongVoicings(song, voicingsById).map(memoize(listCandidates));
+  const paths = candidatesByCard.reduce<VoicingPath[]>(
+    (previousPaths, candidates) =>
+      candidates.map((candidate) => extendBestPath(previousPaths, candidate)),
     [],
   );
   if (paths.length === 0) return song;

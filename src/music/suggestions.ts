@@ -7,8 +7,9 @@ export type { Triad };
 const DEFAULT_FIRST_CHORD: Triad = { root: 0, quality: 'major' };
 
 function rankTriads(previousChords: readonly Triad[]): Triad[] {
-  if (previousChords.length === 0)
+  if (previousChords.length === 0) {
     return [DEFAULT_FIRST_CHORD, ...rankTriads([DEFAULT_FIRST_CHORD])];
+  }
   return rankNextChords(encodeProgression(previousChords), TRANSITION_MODEL.nextChord).map(
     decodeTriad,
   );

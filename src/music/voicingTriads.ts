@@ -2,6 +2,7 @@ import { getPitchClass } from './notes';
 import { getPitchClassSet, hasPitchClass, type PitchClassSet } from './pitchClassSets';
 import type { Triad } from './prediction/triads';
 import type { Voicing } from '../types/voicing';
+import { memoize } from '../utils/memoize';
 
 const MINOR_THIRD_SEMITONES = 3;
 const MAJOR_THIRD_SEMITONES = 4;
@@ -19,17 +20,20 @@ export function getUsedPitchClasses(voicings: readonly Voicing[]): PitchClassSet
   return getPitchClassSet(Array.from(new Set(voicings)).flatMap((voicing) => voicing.notes));
 }
 
+function reduceToTriad({ root, quality, notes }: Voicing, usedPitchClasses: PitchClassSet): Triad {
+  if (quality === 'dim') {
+    return { root: getPitchClass(root - MAJOR_THIRD_SEMITONES), quality: 'major' };
+  }
+  const thirdQuality =
+    getThirdQuality(root, getPitchClassSet(notes)) ?? getThirdQuality(root, usedPitchClasses);
+  return { root, quality: thirdQuality ?? 'major' };
+}
+
 /**
  * Returns one triad per voicing. A diminished chord becomes the dominant that it stands for (Bdim
  * is G), and a chord without a third takes its third from the other voicings.
  */
 export function reduceToTriads(voicings: readonly Voicing[]): Triad[] {
   const usedPitchClasses = getUsedPitchClasses(voicings);
-  return voicings.map(({ root, quality, notes }) => {
-    if (quality === 'dim')
-      return { root: getPitchClass(root - MAJOR_THIRD_SEMITONES), quality: 'major' };
-    const thirdQuality =
-      getThirdQuality(root, getPitchClassSet(notes)) ?? getThirdQuality(root, usedPitchClasses);
-    return { root, quality: thirdQuality ?? 'major' };
-  });
+  return voicings.map(memoize((voicing) => reduceToTriad(voicing, usedPitchClasses)));
 }

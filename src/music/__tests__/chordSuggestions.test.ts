@@ -1,0 +1,113 @@
+import * as fc from 'fast-check';
+
+import {
+  buildSongWithChords,
+  formatVoicings,
+  parseVoicings,
+} from '../../../test/support/chordSymbols';
+import { songArbitrary } from '../../../test/support/songArbitrary';
+import {
+  buildCard,
+  buildSection,
+  buildSong,
+  buildSongWithCards,
+} from '../../../test/support/songBuilders';
+import { FACTORY_VOICINGS, FACTORY_VOICINGS_BY_ID } from '../../seed/factoryVoicings';
+import type { Song } from '../../types/song';
+import type { Voicing } from '../../types/voicing';
+import { suggestPaletteVoicings, suggestSongVoicings } from '../chordSuggestions';
+
+const isUnlockedForFree = (voicing: Voicing) => voicing.freeTier;
+const isUnlockedForPro = () => true;
+
+function suggestAtEnd(song: Song, isVoicingUnlocked = isUnlockedForFree) {
+  const { id: sectionId, cards } = song.sections[song.sections.length - 1];
+  return suggestSongVoicings(
+    song,
+    { sectionId, cardIndex: cards.length },
+    FACTORY_VOICINGS_BY_ID,
+    isVoicingUnlocked,
+  );
+}
+
+function suggestOnRoot(chordNames: string, root: number): Voicing | undefined {
+  const { voicings } = suggestAtEnd(buildSongWithChords(chordNames), isUnlockedForPro);
+  return voicings.find((voicing) => voicing.root === root);
+}
+
+describe('suggestSongVoicings', () => {
+  it('offers the common chords of C major for an empty song', () => {
+    expect(formatVoicings(suggestAtEnd(buildSongWithCards([])).voicings)).toBe('C F G Am Dm');
+  });
+
+  it('offers the other chords of the key', () => {
+    const { voicings } = suggestAtEnd(buildSongWithChords('G C D'));
+    expect(voicings.map(({ name }) => name).sort()).toEqual(['Am', 'Bm', 'C', 'Em', 'G']);
+  });
+
+  it('offers a new chord when the song uses the whole key', () => {
+    const chordNames = 'C Dm Em F G Am';
+    const { voicings } = suggestAtEnd(buildSongWithChords(chordNames));
+    expect(voicings.filter((voicing) => !parseVoicings(chordNames).includes(voicing))).toHaveLength(
+      1,
+    );
+  });
+
+  it('uses the voicing nearest to the previous chord', () => {
+    expect(suggestOnRoot('C', 5)?.notes).toEqual([60, 65, 69]);
+  });
+
+  it('takes sevenths from the scale when the song uses sevenths', () => {
+    expect(suggestOnRoot('Dm7 G7', 0)?.quality).toBe('major7');
+  });
+
+  it('keeps the seventh that the song already has on a root', () => {
+    expect(suggestOnRoot('C7 F7 C7 G7', 5)?.quality).toBe('dominant7');
+  });
+
+  it('finds the previous chord across a rest and a section boundary', () => {
+    const cards = [buildCard({ voicingId: 'a-minor-close' }), buildCard({ voicingId: null })];
+    const song = buildSong({ sections: [buildSection({ cards }), buildSection({ cards: [] })] });
+    expect(suggestAtEnd(song).previousVoicing?.name).toBe('Am');
+  });
+
+  it('follows the card before cardIndex', () => {
+    const song = buildSongWithChords('C Am F G C Am F G');
+    const position = { sectionId: song.sections[0].id, cardIndex: 6 };
+    const { voicings } = suggestSongVoicings(
+      song,
+      position,
+      FACTORY_VOICINGS_BY_ID,
+      isUnlockedForFree,
+    );
+    expect(voicings[0].name).toBe('F');
+  });
+
+  it('offers a free user five distinct unlocked voicings for any song', () => {
+    fc.assert(
+      fc.property(songArbitrary, (song) => {
+        const distinctVoicings = Array.from(new Set(suggestAtEnd(song).voicings));
+        expect(distinctVoicings.map(isUnlockedForFree)).toEqual([true, true, true, true, true]);
+      }),
+    );
+  });
+});
+
+describe('suggestPaletteVoicings', () => {
+  it('leads with the chords of the key that no pad has', () => {
+    const voicings = suggestPaletteVoicings(parseVoicings('C G Am F'), isUnlockedForFree);
+    expect(formatVoicings(voicings.slice(0, 2))).toBe('Em Dm');
+  });
+
+  it('offers a free user five unlocked voicings for any palette', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.constantFrom(...FACTORY_VOICINGS), { maxLength: 16 }),
+        (padVoicings) => {
+          const voicings = suggestPaletteVoicings(padVoicings, isUnlockedForFree);
+          expect(voicings.map(isUnlockedForFree)).toEqual([true, true, true, true, true]);
+        },
+      ),
+    );
+  });
+});
