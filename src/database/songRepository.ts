@@ -11,14 +11,14 @@ import {
   type StoredSong,
 } from './songRows';
 import type { SqlDatabase } from './sqlDatabase';
-import { deleteRows, insertRows, upsertRows } from './table';
+import { deleteRows, insertRows, upsertRows, type Table } from './table';
 import type { Song, SongSummary } from '../types/song';
 
 export function selectSongSummaries(connection: SqlDatabase): Promise<SongSummary[]> {
   return connection.getAllAsync<SongSummary>(
     `SELECT id, name, updatedAt,
        (SELECT count(*) FROM sections WHERE songId = songs.id) AS sectionCount
-     FROM songs`,
+     FROM songs ORDER BY rowid DESC`,
     [],
   );
 }
@@ -72,8 +72,8 @@ export async function updateSong(
 ): Promise<StoredSong> {
   const diff = diffSong(stored, song);
   await upsertRows(connection, SONGS, [toSongRow(song)]);
-  await upsertRows(connection, SECTIONS, diff.sectionRows);
-  await upsertRows(connection, CHORD_CARDS, diff.cardRows);
+  await writeChildRows(connection, SECTIONS, diff.sectionRows, stored.sectionOrders);
+  await writeChildRows(connection, CHORD_CARDS, diff.cardRows, stored.cardOrders);
   await deleteRows(connection, CHORD_CARDS, diff.deletedCardIds);
   await deleteRows(connection, SECTIONS, diff.deletedSectionIds);
   return {
@@ -85,6 +85,19 @@ export async function updateSong(
 
 export function deleteSongRows(connection: SqlDatabase, songId: string): Promise<void> {
   return deleteRows(connection, SONGS, [songId]);
+}
+
+/** Rows that are new to the song are inserted, because an upsert could overwrite another song's. */
+async function writeChildRows<Row extends { id: string }>(
+  connection: SqlDatabase,
+  table: Table<Row>,
+  rows: readonly Row[],
+  storedOrders: ReadonlyMap<string, number>,
+): Promise<void> {
+  const newRows = rows.filter((row) => !storedOrders.has(row.id));
+  const changedRows = rows.filter((row) => storedOrders.has(row.id));
+  await insertRows(connection, table, newRows);
+  await upsertRows(connection, table, changedRows);
 }
 
 function createEmptyBaseline(song: Song): StoredSong {

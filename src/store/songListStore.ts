@@ -56,7 +56,7 @@ export function createSongListStore(
   });
 
   function updateSummary(song: Song): void {
-    store.setState({ summaries: [toSummary(song), ...listOtherSummaries(song.id)] });
+    store.setState({ summaries: sortSummaries([toSummary(song), ...listOtherSummaries(song.id)]) });
   }
 
   function listOtherSummaries(songId: string): SongSummary[] {

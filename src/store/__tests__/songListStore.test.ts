@@ -63,6 +63,16 @@ describe('addSong', () => {
   });
 });
 
+describe('editSong', () => {
+  it('rejects a card whose ID belongs to another song', async () => {
+    const { id } = await getState().createSong('Lantern');
+    const { cards } = SONG.sections[0];
+    await expect(getState().editSong(id, (song) => addSection(song, 'B', cards))).rejects.toThrow(
+      'UNIQUE',
+    );
+  });
+});
+
 describe('deleteSong', () => {
   it('deletes the sections and cards too', async () => {
     await getState().deleteSong(SONG.id);
