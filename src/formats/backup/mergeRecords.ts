@@ -35,27 +35,33 @@ export function mergeRecords<Item extends { id: string; name: string }>(
   const getKey = (item: Item): string => getContentKey(item) + toStorableText(item.name);
   const localKeysById = new Map(localItems.map((item) => [item.id, getKey(item)]));
   const localIdsByKey = new Map([...localKeysById].map(([id, key]) => [key, id]));
-  const additions: Item[] = [];
+  const newItems: Item[] = [];
+  const copies: Item[] = [];
   const replacementIds = new Map<string, string>();
-  let copiedCount = 0;
 
   for (const item of backupItems) {
     const localKey = localKeysById.get(item.id);
     if (localKey === undefined) {
-      additions.push(item);
+      newItems.push(item);
     } else if (localKey !== getKey(item)) {
       const name = appendSuffix(item.name, COPY_NAME_SUFFIX, maxNameLength);
-      const copy = { ...item, id: createId(), name };
-      const existingCopyId = localIdsByKey.get(getKey(copy));
-      replacementIds.set(item.id, existingCopyId ?? copy.id);
-      if (existingCopyId === undefined) {
-        additions.push(copy);
-        copiedCount += 1;
+      const copyKey = getKey({ ...item, name });
+      let copyId = localIdsByKey.get(copyKey);
+      if (copyId === undefined) {
+        copyId = createId();
+        localIdsByKey.set(copyKey, copyId);
+        copies.push({ ...item, id: copyId, name });
       }
+      replacementIds.set(item.id, copyId);
     }
   }
 
-  const addedCount = additions.length - copiedCount;
-  const skippedCount = backupItems.length - additions.length;
-  return { additions, replacementIds, counts: { addedCount, copiedCount, skippedCount } };
+  // Copies come last, because the next restore maps a repeated key to its last record.
+  const additions = [...newItems, ...copies];
+  const counts = {
+    addedCount: newItems.length,
+    copiedCount: copies.length,
+    skippedCount: backupItems.length - additions.length,
+  };
+  return { additions, replacementIds, counts };
 }
