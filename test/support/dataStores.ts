@@ -1,3 +1,5 @@
+import type { UserData } from '../../src/formats/backup/backupFormat';
+import { writeBackup } from '../../src/formats/backup/writeBackup';
 import { createCustomVoicing } from '../../src/music/customVoicings';
 import { createDataStores, type DataStores } from '../../src/store/dataStores';
 import type { Song } from '../../src/types/song';
@@ -45,4 +47,22 @@ export function waitForWrites(): Promise<void> {
 export function buildCustomVoicing(overrides: Partial<Voicing> = {}): Voicing {
   const notes = overrides.notes ?? [48, 59, 64, 79];
   return { ...createCustomVoicing(notes, 'Shimmer', new Date(START_TIME_MS)), ...overrides };
+}
+
+/** Restores `userData` into an empty database and clears the recorded statements. */
+export async function openDataStoresWith(userData: UserData): Promise<TestDataStores> {
+  const stores = await openDataStores();
+  await stores.backupActions.restoreBackup(writeBackup(userData));
+  stores.sqlite.clearStatements();
+  return stores;
+}
+
+/** Reads every record through the stores. Songs are in list order. */
+export async function readUserData(stores: DataStores): Promise<UserData> {
+  const { summaries, loadSong } = stores.songListStore.getState();
+  return {
+    voicings: stores.voicingStore.getState().customVoicings,
+    pads: stores.padStore.getState().pads,
+    songs: await Promise.all(summaries.map(({ id }) => loadSong(id))),
+  };
 }
