@@ -19,16 +19,26 @@ export function createPadClipSet({ audio, reportError }: PlaybackContext): PadCl
   let clipsByKey = new Map<string, PadClip>();
   let clipsByPadId = new Map<string, PadClip[]>();
   let arePlayersLoaded = false;
+  let preparationCount = 0;
 
-  async function prepareClips(): Promise<void> {
+  async function prepareClips(isObsolete: () => boolean): Promise<void> {
     const clipsPerPad = [...clipsByPadId.values()];
     const orderedClips = STRUM_INDEXES.flatMap((index) => clipsPerPad.map((clips) => clips[index]));
     for (const clip of new Set(orderedClips)) {
       await clip.prepare();
+      if (isObsolete()) return;
       if (arePlayersLoaded) clip.preloadPlayer();
       // Creating a player blocks the JavaScript thread on Android.
       await audio.clock.yieldToUi();
     }
+  }
+
+  function restartPreparation(): void {
+    const preparationNumber = ++preparationCount;
+    const isObsolete = (): boolean => preparationNumber !== preparationCount;
+    prepareClips(isObsolete).catch((error: unknown) => {
+      if (!isObsolete()) reportError(error);
+    });
   }
 
   return {
@@ -54,7 +64,7 @@ export function createPadClipSet({ audio, reportError }: PlaybackContext): PadCl
       previousClipsByKey.forEach((clip, key) => {
         if (!clipsByKey.has(key)) clip.discard();
       });
-      prepareClips().catch(reportError);
+      restartPreparation();
     },
 
     getClip: (padId, pressCount) => clipsByPadId.get(padId)?.[pressCount % STRUM_INDEXES.length],
@@ -62,7 +72,7 @@ export function createPadClipSet({ audio, reportError }: PlaybackContext): PadCl
     setPlayersLoaded(shouldLoadPlayers) {
       if (shouldLoadPlayers === arePlayersLoaded) return;
       arePlayersLoaded = shouldLoadPlayers;
-      if (shouldLoadPlayers) prepareClips().catch(reportError);
+      if (shouldLoadPlayers) restartPreparation();
       else audio.padPlayers.unloadAllClips();
     },
 

@@ -59,6 +59,8 @@ function createClipPlayer(options: ClipPlayerOptions): ClipPlayer {
       player.setActiveForLockScreen(true, { title }, { isLiveStream: true }),
     release() {
       subscription.remove();
+      // Android abandons audio focus when a player pauses, but not when it is released.
+      if (state !== 'paused') player.pause();
       // `remove` only unregisters the player; `release` frees it.
       player.remove();
       player.release();
