@@ -1,6 +1,7 @@
 export const HEADER_CHUNK_ID = 'MThd';
 export const TRACK_CHUNK_ID = 'MTrk';
 export const HEADER_BYTE_COUNT = 6;
+export const MAX_DATA_BYTE = 0x7f;
 
 // Status bytes. A channel message carries its channel index in the low four bits.
 export const NOTE_OFF = 0x80;

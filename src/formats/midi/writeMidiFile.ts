@@ -15,10 +15,13 @@ import {
   TEMPO_BYTE_COUNT,
   TRACK_CHUNK_ID,
 } from './midiFileConstants';
+import { MAX_VARIABLE_LENGTH_BYTE_COUNT, writeVariableLength } from './variableLength';
 
 const CLOCKS_PER_WHOLE_NOTE = 96;
 const THIRTY_SECONDS_PER_QUARTER = 8;
 const RELEASE_VELOCITY = 64;
+const NOTE_MESSAGE_BYTE_COUNT = 3;
+const END_OF_TRACK = [META, META_END_OF_TRACK, 0];
 
 /** On one tick the order is note-offs, other events, note-ons. Throws when ticks descend. */
 export function writeMidiFile({ format, division, tracks }: MidiFile): Uint8Array {
@@ -43,56 +46,76 @@ export function writeMidiFile({ format, division, tracks }: MidiFile): Uint8Arra
 }
 
 /** Merges three streams that each ascend by tick: note-offs, events and note-ons. */
-function encodeTrack({ notes, events, endTick }: MidiTrack): number[] {
-  const bytes: number[] = [];
-  const soundingNotes: MidiNote[] = [];
+function encodeTrack({ notes, events, endTick }: MidiTrack): Uint8Array {
+  const encodedEvents = events.map(encodeEvent);
+  const bytes = new Uint8Array(getMaxTrackByteCount(notes.length, encodedEvents));
+  const notesByEndTick: MidiNote[] = [];
+  let offset = 0;
   let previousTick = 0;
   let eventIndex = 0;
+  let noteOffIndex = 0;
 
   function writeDeltaTime(tick: number): void {
     if (tick < previousTick) {
       throw new RangeError(`tick ${tick} precedes previousTick ${previousTick}`);
     }
-    appendVariableLength(bytes, tick - previousTick);
+    offset = writeVariableLength(bytes, offset, tick - previousTick);
     previousTick = tick;
   }
 
+  function writeEvent(tick: number, encodedEvent: readonly number[]): void {
+    writeDeltaTime(tick);
+    bytes.set(encodedEvent, offset);
+    offset += encodedEvent.length;
+  }
+
+  function writeNoteMessage(tick: number, status: number, note: number, velocity: number): void {
+    writeDeltaTime(tick);
+    bytes[offset++] = status;
+    bytes[offset++] = note;
+    bytes[offset++] = velocity;
+  }
+
   function writeNoteOffs(lastTick: number): void {
-    while (soundingNotes.length > 0) {
-      const { startTick, durationTicks, channel, note } = soundingNotes[soundingNotes.length - 1];
+    for (; noteOffIndex < notesByEndTick.length; noteOffIndex++) {
+      const { startTick, durationTicks, channel, note } = notesByEndTick[noteOffIndex];
       if (startTick + durationTicks > lastTick) return;
-      soundingNotes.pop();
-      writeDeltaTime(startTick + durationTicks);
-      bytes.push(NOTE_OFF + channel - 1, note, RELEASE_VELOCITY);
+      writeNoteMessage(startTick + durationTicks, NOTE_OFF + channel - 1, note, RELEASE_VELOCITY);
     }
   }
 
   function writeEventsAndNoteOffs(lastTick: number): void {
     for (; eventIndex < events.length && events[eventIndex].tick <= lastTick; eventIndex++) {
-      const event = events[eventIndex];
-      writeNoteOffs(event.tick);
-      writeDeltaTime(event.tick);
-      bytes.push(...encodeEvent(event));
+      writeNoteOffs(events[eventIndex].tick);
+      writeEvent(events[eventIndex].tick, encodedEvents[eventIndex]);
     }
     writeNoteOffs(lastTick);
   }
 
   for (const midiNote of notes) {
-    writeEventsAndNoteOffs(midiNote.startTick);
-    writeDeltaTime(midiNote.startTick);
-    bytes.push(NOTE_ON + midiNote.channel - 1, midiNote.note, midiNote.velocity);
-    insertByDescendingEndTick(soundingNotes, midiNote);
+    const { startTick, channel, note, velocity } = midiNote;
+    writeEventsAndNoteOffs(startTick);
+    writeNoteMessage(startTick, NOTE_ON + channel - 1, note, velocity);
+    insertByEndTick(notesByEndTick, midiNote);
   }
   writeEventsAndNoteOffs(Infinity);
-  writeDeltaTime(endTick);
-  bytes.push(...encodeMetaEvent(META_END_OF_TRACK, []));
-  return bytes;
+  writeEvent(endTick, END_OF_TRACK);
+  return bytes.subarray(0, offset);
 }
 
-function insertByDescendingEndTick(notes: MidiNote[], newNote: MidiNote): void {
+function getMaxTrackByteCount(noteCount: number, encodedEvents: readonly number[][]): number {
+  const noteByteCount = 2 * noteCount * (MAX_VARIABLE_LENGTH_BYTE_COUNT + NOTE_MESSAGE_BYTE_COUNT);
+  return [...encodedEvents, END_OF_TRACK].reduce(
+    (total, encodedEvent) => total + MAX_VARIABLE_LENGTH_BYTE_COUNT + encodedEvent.length,
+    noteByteCount,
+  );
+}
+
+/** An insertion sort step. It is short, because only notes that still sound can end later. */
+function insertByEndTick(notes: MidiNote[], newNote: MidiNote): void {
   const endTick = newNote.startTick + newNote.durationTicks;
   let index = notes.length;
-  while (index > 0 && notes[index - 1].startTick + notes[index - 1].durationTicks <= endTick) {
+  while (index > 0 && notes[index - 1].startTick + notes[index - 1].durationTicks > endTick) {
     notes[index] = notes[index - 1];
     index--;
   }
@@ -125,9 +148,9 @@ function encodeEvent(event: MidiEvent): number[] {
 }
 
 function encodeMetaEvent(metaType: number, data: readonly number[]): number[] {
-  const prefix = [META, metaType];
-  appendVariableLength(prefix, data.length);
-  return prefix.concat(data);
+  const lengthBytes = new Uint8Array(MAX_VARIABLE_LENGTH_BYTE_COUNT);
+  const lengthByteCount = writeVariableLength(lengthBytes, 0, data.length);
+  return [META, metaType, ...lengthBytes.subarray(0, lengthByteCount), ...data];
 }
 
 function encodeDivision(division: MidiDivision): number[] {
@@ -136,7 +159,7 @@ function encodeDivision(division: MidiDivision): number[] {
     : [0x100 - division.framesPerSecond, division.ticksPerFrame];
 }
 
-function encodeChunkPrefix(chunkId: string, body: readonly number[]): number[] {
+function encodeChunkPrefix(chunkId: string, body: ArrayLike<number>): number[] {
   return [...encodeText(chunkId), ...encodeInteger(body.length, 4)];
 }
 
@@ -150,12 +173,4 @@ function encodeInteger(value: number, byteCount: number): number[] {
     { length: byteCount },
     (_, index) => (value >>> (8 * (byteCount - 1 - index))) & 0xff,
   );
-}
-
-/** Seven bits a byte, most significant first; the top bit is set on all but the last byte. */
-function appendVariableLength(bytes: number[], value: number): void {
-  if (value >= 1 << 21) bytes.push(((value >> 21) & 0x7f) | 0x80);
-  if (value >= 1 << 14) bytes.push(((value >> 14) & 0x7f) | 0x80);
-  if (value >= 1 << 7) bytes.push(((value >> 7) & 0x7f) | 0x80);
-  bytes.push(value & 0x7f);
 }
