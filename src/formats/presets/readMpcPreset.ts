@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { ImportError } from '../importError';
 import { assertPresetEntryCount, parsePresetNote, type PresetEntry } from './presetEntries';
+import { parseJson } from '../../utils/parseJson';
 
 // Array elements are validated afterwards, one at a time, so that a long invalid array fails fast.
 const documentSchema = z.object({ progression: z.object({ chords: z.array(z.unknown()) }) });
@@ -12,7 +13,10 @@ const chordSchema = z.object({
 
 /** Reads an Akai MPC progression. */
 export function readMpcPreset(text: string): PresetEntry[] {
-  const result = documentSchema.safeParse(parseJson(text));
+  const json = parseJson(text);
+  if (json === undefined) throw new ImportError('damagedPreset', 'text is not valid JSON');
+
+  const result = documentSchema.safeParse(json);
   if (!result.success) throw new ImportError('unknownFormat', result.error.message);
 
   const { chords } = result.data.progression;
@@ -26,12 +30,4 @@ function readChord(chord: unknown, index: number): PresetEntry {
     throw new ImportError('damagedPreset', `chords[${index}] is invalid: ${result.error.message}`);
   }
   return { name: result.data.name ?? '', notes: (result.data.notes ?? []).map(parsePresetNote) };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new ImportError('damagedPreset', String(error));
-  }
 }

@@ -1,6 +1,10 @@
 import { analyzeNotes } from '../../music/analyzeNotes';
 import { getNotesKey, isMidiNote, normalizeNotes } from '../../music/notes';
-import { MAX_VOICING_NAME_LENGTH, MAX_VOICING_NOTE_COUNT } from '../../types/limits';
+import {
+  MAX_IMPORT_NOTE_COUNT,
+  MAX_VOICING_NAME_LENGTH,
+  MAX_VOICING_NOTE_COUNT,
+} from '../../types/limits';
 import { countCodePoints, truncateText } from '../../utils/text';
 import { decodeText } from '../decodeText';
 import { type ImportedChord, type ImportedPreset, listCountedAdjustment } from '../importedFile';
@@ -13,6 +17,10 @@ import { readXmlPreset } from './readXmlPreset';
 /** Reads a Ripchord, Akai MPC or Scaler preset. Throws ImportError. */
 export function readPreset(bytes: Uint8Array): ImportedPreset {
   const fileEntries = readEntries(bytes);
+  const fileNotes = fileEntries.flatMap((entry) => entry.notes);
+  if (fileNotes.length > MAX_IMPORT_NOTE_COUNT) {
+    throw new ImportError('tooManyNotes', `Note count exceeds ${MAX_IMPORT_NOTE_COUNT}`);
+  }
   const entries = fileEntries
     .map(({ name, notes }) => ({
       name: name.trim(),
@@ -24,9 +32,7 @@ export function readPreset(bytes: Uint8Array): ImportedPreset {
   }
   const chords = removeDuplicateChords(entries.map(createChord));
 
-  const droppedNotes = fileEntries.flatMap(({ notes }) =>
-    notes.filter((note) => !isMidiNote(note)),
-  );
+  const droppedNotes = fileNotes.filter((note) => !isMidiNote(note));
   const largeEntries = entries.filter(({ notes }) => notes.length > MAX_VOICING_NOTE_COUNT);
   const unnamedEntries = entries.filter(({ name }) => name === '');
   const longNameEntries = entries.filter(
