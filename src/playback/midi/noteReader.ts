@@ -2,7 +2,7 @@ import { TICKS_PER_PULSE } from './clockSender';
 import { TICKS_PER_QUARTER } from '../../music/timing';
 import { PARTS, type Part } from '../../types/arrangement';
 import { CARD_BEATS_RANGE } from '../../types/limits';
-import { findFirstIndexFrom, getEndTick } from '../tickRanges';
+import { findFirstIndexFrom, getEndTick } from '../../utils/tickRanges';
 import type { TransportTimeline } from '../transport/transportTimeline';
 
 /** No note outlasts its card. */

@@ -1,7 +1,7 @@
 import { limitToFileDuration } from '../../audio/timeline';
 import type { Arrangement, TickRange } from '../../types/arrangement';
 import { clampToRange } from '../../utils/numbers';
-import { getEndTick } from '../tickRanges';
+import { getEndTick } from '../../utils/tickRanges';
 
 export interface ProgramRequest {
   arrangement: Arrangement;

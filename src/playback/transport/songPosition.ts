@@ -1,7 +1,7 @@
 import { getMsPerTick, getTicksPerBeat } from '../../music/timing';
 import type { Arrangement, CardRange } from '../../types/arrangement';
+import { findFirstIndexFrom, findIndexAtTick } from '../../utils/tickRanges';
 import type { Playhead } from '../playbackState';
-import { findFirstIndexFrom, findIndexAtTick } from '../tickRanges';
 
 export function findCardAtTick({ cards }: Arrangement, songTick: number): CardRange | undefined {
   return cards[findIndexAtTick(cards, songTick)];

@@ -8,10 +8,10 @@ import { TICKS_PER_SIXTEENTH } from '../../music/timing';
 import { PAD_PLAYER_COUNT } from '../../services/audio/audioServices';
 import type { CancelTimer } from '../../services/audio/clock';
 import type { Arrangement } from '../../types/arrangement';
+import { getEndTick } from '../../utils/tickRanges';
 import { hasLocalSound, listClockOutputIds } from '../midi/midiRouting';
 import type { PlaybackContext } from '../playbackContext';
 import { STOPPED_TRANSPORT_STATE } from '../playbackState';
-import { getEndTick } from '../tickRanges';
 
 /** The playing file and, during a handover, the next one. They come out of the pads' share. */
 const TRANSPORT_PLAYER_COUNT = 2;

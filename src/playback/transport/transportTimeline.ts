@@ -2,7 +2,7 @@ import type { Program } from './program';
 import { findBarLineFrom } from './songPosition';
 import { getMsPerTick } from '../../music/timing';
 import { clampToRange } from '../../utils/numbers';
-import { findIndexAtTick, getEndTick } from '../tickRanges';
+import { findIndexAtTick, getEndTick } from '../../utils/tickRanges';
 
 /** Enough history for MIDI that a positive timing offset holds behind the audio. */
 const MAX_PAST_SEGMENT_COUNT = 4;
