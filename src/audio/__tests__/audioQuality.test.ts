@@ -126,12 +126,12 @@ describe.each(INSTRUMENTS)('level of %s', (instrument) => {
 });
 
 describe('continuity', () => {
-  // A bar at this tempo is not a whole number of frames.
+  // A bar is 16202.53 frames, so adjacent bars round the start of a mid-bar note differently.
   const song = { instrument: 'electricPiano', tempo: 237, timeSigNum: 2 } as const;
   const barDurationMs = (2 * 60_000) / song.tempo;
 
   it.each([1, 2, 3, 4])('has no click where a held note crosses bar line %d', async (barIndex) => {
-    const chords = [buildNoteEvent({ velocity: 127, durationTicks: 5 * 960 })];
+    const chords = [buildNoteEvent({ velocity: 127, startTick: 480, durationTicks: 4 * 960 })];
     const pcm = await renderSongPcm(arrangeNotes(5, { chords }, song), mixer);
 
     const joinMs = barIndex * barDurationMs;
@@ -152,7 +152,7 @@ describe('continuity', () => {
   });
 
   it('has no click where a release tail wraps from the end of a loop to its start', async () => {
-    const chords = [buildNoteEvent({ velocity: 127, startTick: 480 })];
+    const chords = [buildNoteEvent({ velocity: 127, startTick: 240, durationTicks: 720 })];
     const arrangement = arrangeNotes(1, { chords }, song);
     const clip = await mixer.renderLoop(arrangement, getFullRange(arrangement));
     const pcm = decodeClip(clip?.chunks ?? []);
