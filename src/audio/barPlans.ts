@@ -1,6 +1,7 @@
 import { MAX_TAIL_MS, type Timeline, type TimelineNote } from './timeline';
 import { getVoiceFrameCount, type Voice } from './voices';
 import { FRAMES_PER_MS } from './wav';
+import { getEndTick } from '../utils/tickRanges';
 
 export interface BarPlan {
   /** Timed from the bar's start, so that repeats of a bar have equal voices. */
@@ -36,9 +37,7 @@ export function* planBars(timeline: Timeline): Generator<BarPlan> {
       activeNotes.push(notes[noteIndex++]);
     }
     const minNoteEndTick = startTick - MAX_TAIL_MS / msPerTick;
-    activeNotes = activeNotes.filter(
-      (event) => event.startTick + event.durationTicks > minNoteEndTick,
-    );
+    activeNotes = activeNotes.filter((event) => getEndTick(event) > minNoteEndTick);
     yield {
       voices: activeNotes.map((event) => createVoice(timeline, event, startTick)),
       mixFrameCount: Math.ceil(durationTicks * msPerTick * FRAMES_PER_MS),

@@ -4,6 +4,7 @@ import { DRUM_DURATION_MS } from './voices';
 import { getMsPerTick } from '../music/timing';
 import { type Arrangement, type NoteEvent, PARTS, type TickRange } from '../types/arrangement';
 import { listIndexes, listIntegers } from '../utils/numbers';
+import { getEndTick } from '../utils/tickRanges';
 
 export const MAX_FILE_DURATION_MS = 10 * 60_000;
 const MIN_LOOP_DURATION_MS = 60_000;
@@ -24,10 +25,6 @@ export interface Timeline {
   durationTicks: number;
   /** The first bar follows the last. */
   isLoop: boolean;
-}
-
-function getEndTick(range: TickRange): number {
-  return range.startTick + range.durationTicks;
 }
 
 function shiftRanges<Range extends TickRange>(ranges: Range[], tickOffset: number): Range[] {
