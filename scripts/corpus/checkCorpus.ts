@@ -5,8 +5,9 @@ import path from 'node:path';
 import { checkChordDetection } from './checkChordDetection';
 import { checkMidiFiles } from './checkMidiFiles';
 import { checkPresets } from './checkPresets';
+import { checkSuggestions } from './checkSuggestions';
 
-const CHECKS = [checkMidiFiles, checkPresets, checkChordDetection];
+const CHECKS = [checkMidiFiles, checkPresets, checkChordDetection, checkSuggestions];
 
 function checkCorpus(corpusDirectory: string): string[] {
   if (!existsSync(path.join(corpusDirectory, 'expected.json'))) {

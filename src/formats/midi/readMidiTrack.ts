@@ -30,8 +30,8 @@ interface PitchState {
  * Reads the body of an MTrk chunk. A note without a note-off lasts until its pitch is restruck or
  * the track ends.
  *
- * Channel messages are decoded in the loop itself, because on Hermes a function call for each one
- * adds half to the reading time.
+ * Channel messages are decoded in the loop itself, because Hermes does not inline calls and this
+ * loop is nearly all of the reading time.
  */
 export function readMidiTrack(bytes: Uint8Array, maxNoteCount: number): MidiTrack {
   // Allocated at its upper bound and trimmed at the end, which is faster than `push`.
