@@ -10,3 +10,15 @@ export interface Entitlement {
   expiresAt: string | null;
   checkedAt: string;
 }
+
+/** The kinds of item that Pro unlocks. */
+export type ProFeature =
+  | 'voicing'
+  | 'strumFeel'
+  | 'feelMode'
+  | 'drumPreset'
+  | 'bass'
+  | 'midiExport'
+  | 'audioExport'
+  | 'fileImport'
+  | 'voiceLeading';

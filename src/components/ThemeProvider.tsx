@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { ThemeContext } from '../hooks/useTheme';
+import { parseHexColor } from '../theme/color';
+import { THEME_PRESETS, type ThemeColors, type ThemePresetId } from '../theme/themes';
+
+interface ThemeProviderProps {
+  presetId: ThemePresetId;
+  children: ReactNode;
+}
+
+function createCssVariables(colors: ThemeColors): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(colors).map(([token, hexColor]) => [
+      `--color-${token}`,
+      parseHexColor(hexColor).join(' '),
+    ]),
+  );
+}
+
+export function ThemeProvider({ presetId, children }: ThemeProviderProps): ReactElement {
+  const theme = THEME_PRESETS[presetId];
+  const cssVariables = useMemo(() => vars(createCssVariables(theme.colors)), [theme]);
+
+  return (
+    <ThemeContext.Provider value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <View className="flex-1 bg-background" style={cssVariables}>
+        {children}
+      </View>
+    </ThemeContext.Provider>
+  );
+}

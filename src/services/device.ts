@@ -1,0 +1,7 @@
+/** Best-effort effects: a device that lacks the capability ignores the call. */
+export interface Device {
+  readonly appVersion: string;
+  playHapticImpact(): void;
+  setScreenAwake(isAwake: boolean): void;
+  hideSplashScreen(): void;
+}

@@ -1,0 +1,22 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+export interface ToastContent {
+  kind: 'success' | 'info' | 'error';
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(content: ToastContent): void {
+  const { title, detail, action } = content;
+  Toast.show({
+    type: 'themed',
+    props: content,
+    visibilityTime: detail || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+}
