@@ -1,3 +1,16 @@
+/** Packages that ship untranspiled source or ES modules. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nativewind',
+];
+
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
@@ -15,4 +28,28 @@ const nodeProject = {
   setupFiles: ['<rootDir>/test/setup/fastCheck.ts'],
 };
 
-module.exports = { projects: [nodeProject] };
+function createDeviceProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/nativeLibraries.ts',
+      '<rootDir>/test/setup/fastCheck.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/deviceEnvironment.ts'],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createDeviceProject('ios'), createDeviceProject('android')],
+  // With a cold cache, the first test of a file also transforms the modules that load lazily.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,5 +1,5 @@
-import { listIndexes } from '../utils/numbers';
 import { formatHexColor } from './color';
+import { listIndexes } from '../utils/numbers';
 
 const SATURATION = 0.8;
 const LIGHTNESS = 0.66;

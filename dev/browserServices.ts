@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createBrowserAudioServices } from './browserAudio';
+import { browserFileService } from './browserFiles';
+import { createBrowserMidiOut } from './browserMidiOut';
+import type { Billing } from '../src/services/billing/billing';
+import { openExpoDatabase } from '../src/services/expoDatabase';
+import { createExpoDevice } from '../src/services/expoDevice';
+import type { Services } from '../src/services/services';
+
+export function createBrowserServices(billing: Billing): Services {
+  return {
+    audio: createBrowserAudioServices(),
+    midiOut: createBrowserMidiOut(),
+    billing,
+    openSqlDatabase: openExpoDatabase,
+    keyValueStorage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    files: browserFileService,
+    device: createExpoDevice(),
+  };
+}
