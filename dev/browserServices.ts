@@ -17,6 +17,9 @@ export function createBrowserServices(billing: Billing): Services {
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
     files: browserFileService,
-    device: createExpoDevice(),
+    device: {
+      ...createExpoDevice(),
+      openSystemSettings: () => window.alert('On a phone, this opens the system settings.'),
+    },
   };
 }

@@ -4,4 +4,6 @@ export interface Device {
   playHapticImpact(): void;
   setScreenAwake(isAwake: boolean): void;
   hideSplashScreen(): void;
+  /** Opens the app's page in the system settings, where permissions are granted. */
+  openSystemSettings(): void;
 }

@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import * as SplashScreen from 'expo-splash-screen';
-import { Dimensions, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 
 import type { Device } from './device';
 import { isTabletSize } from '../theme/layout';
@@ -19,6 +19,9 @@ export function createExpoDevice(): Device {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     hideSplashScreen: SplashScreen.hide,
+    openSystemSettings() {
+      Linking.openSettings().catch(console.warn);
+    },
     playHapticImpact() {
       impactAsync(ImpactFeedbackStyle.Light).catch(console.warn);
     },

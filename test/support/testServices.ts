@@ -20,6 +20,7 @@ export function createTestServices() {
     device: {
       appVersion: '1.0.0',
       hideSplashScreen: jest.fn(),
+      openSystemSettings: jest.fn(),
       playHapticImpact: jest.fn(),
       setScreenAwake: jest.fn(),
     },
