@@ -95,6 +95,7 @@ export function createFakeBilling(
       await connectToStore();
       return readPurchase();
     },
+    openSubscriptionSettings: connectToStore,
     addEntitlementListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

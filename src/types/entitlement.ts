@@ -1,6 +1,8 @@
 export const PLAN_IDS = ['monthly', 'annual', 'lifetime'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
+export const TRIAL_DAY_COUNT = 7;
+
 export const ENTITLEMENT_SOURCES = ['trial', ...PLAN_IDS, 'none'] as const;
 export type EntitlementSource = (typeof ENTITLEMENT_SOURCES)[number];
 

@@ -26,6 +26,8 @@ export interface Billing {
   buy(planId: PlanId): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's page for changing or cancelling a subscription. */
+  openSubscriptionSettings(): Promise<void>;
   /** Reports a purchase that completes outside `buy`, such as a pending one that is approved. */
   addEntitlementListener(listener: (entitlement: Entitlement) => void): Unsubscribe;
 }
