@@ -2,6 +2,7 @@ import { detect } from '@tonaljs/chord-detect';
 
 import { CHORD_TYPES_BY_SUFFIX, type ChordType } from './chordTypes';
 import { getPitchClass, PITCH_CLASSES } from './notes';
+import { getPitchClassSet, hasPitchClass, type PitchClassSet } from './pitchClassSets';
 
 export interface Chord {
   /** Pitch class, 0-11. */
@@ -52,7 +53,7 @@ const SUFFIXES_BY_TONAL_SYMBOL: Partial<Record<string, string>> = {
 };
 
 /** Keyed by the intervals above the bass, so all 12 keys share at most 2,048 entries. */
-const chordsByIntervalMask = new Map<number, Chord | null>();
+const chordsByIntervalSet = new Map<PitchClassSet, Chord | null>();
 
 function parseTonalChord(tonalName: string): Chord | null {
   const match = TONAL_CHORD_PATTERN.exec(tonalName);
@@ -63,25 +64,22 @@ function parseTonalChord(tonalName: string): Chord | null {
   return type ? { root: TONAL_NOTE_NAMES.indexOf(rootName), type } : null;
 }
 
-/** Bit n of `intervalMask` is set when a note lies n semitones above a bass of C. */
-function identifyChordOverC(intervalMask: number): Chord | null {
-  const cachedChord = chordsByIntervalMask.get(intervalMask);
+/** `intervalSet` holds the pitch classes of a chord transposed to a bass of C. */
+function identifyChordOverC(intervalSet: PitchClassSet): Chord | null {
+  const cachedChord = chordsByIntervalSet.get(intervalSet);
   if (cachedChord !== undefined) return cachedChord;
 
-  const intervals = PITCH_CLASSES.filter((interval) => intervalMask & (1 << interval));
+  const intervals = PITCH_CLASSES.filter((interval) => hasPitchClass(intervalSet, interval));
   const candidates = detect(intervals.map((interval) => TONAL_NOTE_NAMES[interval]));
   const chord = candidates.map(parseTonalChord).find((candidate) => candidate !== null) ?? null;
-  chordsByIntervalMask.set(intervalMask, chord);
+  chordsByIntervalSet.set(intervalSet, chord);
   return chord;
 }
 
 /** Returns null when `sortedNotes` form no known chord type. */
 export function identifyChord(sortedNotes: readonly number[]): Chord | null {
   const bassNote = sortedNotes[0];
-  const intervalMask = sortedNotes.reduce(
-    (mask, note) => mask | (1 << getPitchClass(note - bassNote)),
-    0,
-  );
-  const chord = identifyChordOverC(intervalMask);
+  const intervalSet = getPitchClassSet(sortedNotes.map((note) => note - bassNote));
+  const chord = identifyChordOverC(intervalSet);
   return chord && { root: getPitchClass(bassNote + chord.root), type: chord.type };
 }

@@ -2,6 +2,8 @@ import { MIDI_NOTE_RANGE } from '../types/limits';
 import { isIntegerInRange, listIndexes } from '../utils/numbers';
 
 export const SEMITONES_PER_OCTAVE = 12;
+export const MINOR_THIRD_SEMITONES = 3;
+export const MAJOR_THIRD_SEMITONES = 4;
 export const MIDDLE_C = 60;
 export const PITCH_CLASSES: readonly number[] = listIndexes(SEMITONES_PER_OCTAVE);
 

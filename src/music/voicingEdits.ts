@@ -3,20 +3,23 @@ import {
   findOctaveFrom,
   getPitchClass,
   isMidiNote,
+  MAJOR_THIRD_SEMITONES,
   MIDDLE_C,
+  MINOR_THIRD_SEMITONES,
   normalizeNotes,
   SEMITONES_PER_OCTAVE,
 } from './notes';
+import { getPitchClassSet, hasPitchClass } from './pitchClassSets';
+import { getThirdQuality } from './voicingTriads';
 import { MAX_VOICING_NOTE_COUNT } from '../types/limits';
 import type { Direction } from '../types/voicing';
 
-const MINOR_THIRD_SEMITONES = 3;
-const MAJOR_THIRD_SEMITONES = 4;
-
-// Semitones above the root, in the order that addNote tries them.
-const MAJOR_EXTENSION_INTERVALS = [7, 11, 2, 9];
-const MINOR_EXTENSION_INTERVALS = [7, 10, 2, 5];
-const NO_THIRD_EXTENSION_INTERVALS = [7, 10, 2, 9];
+/** Semitones above the root, in the order that addNote tries them. */
+const EXTENSION_INTERVALS_BY_THIRD = {
+  major: [7, 11, 2, 9],
+  minor: [7, 10, 2, 5],
+  none: [7, 10, 2, 9],
+};
 
 /**
  * Moves the lowest note up an octave or the highest down, and on by octaves past occupied pitches.
@@ -73,18 +76,12 @@ function insertNote(notes: readonly number[], note: number): number[] | null {
   return normalizeNotes([...notes, note]);
 }
 
-function getExtensionIntervals(intervals: readonly number[]): number[] {
-  if (intervals.includes(MAJOR_THIRD_SEMITONES)) return MAJOR_EXTENSION_INTERVALS;
-  if (intervals.includes(MINOR_THIRD_SEMITONES)) return MINOR_EXTENSION_INTERVALS;
-  return NO_THIRD_EXTENSION_INTERVALS;
-}
-
 function findExtensionNote(sortedNotes: readonly number[]): number | undefined {
   const root = identifyChord(sortedNotes)?.root ?? getPitchClass(sortedNotes[0]);
-  const intervals = sortedNotes.map((note) => getPitchClass(note - root));
+  const pitchClasses = getPitchClassSet(sortedNotes);
   const minNote = Math.max(...sortedNotes) + 1;
-  return getExtensionIntervals(intervals)
-    .filter((interval) => !intervals.includes(interval))
+  return EXTENSION_INTERVALS_BY_THIRD[getThirdQuality(root, pitchClasses) ?? 'none']
+    .filter((interval) => !hasPitchClass(pitchClasses, root + interval))
     .map((interval) => findOctaveFrom(minNote, root + interval))
     .find((note) => identifyChord([...sortedNotes, note])?.root === root);
 }
