@@ -14,11 +14,19 @@ export interface UserData {
   songs: readonly Song[];
 }
 
-export function assertBackupSize(bytes: Uint8Array): void {
-  if (bytes.length > MAX_BACKUP_BYTE_COUNT) {
+/** Includes the local date: "Chordlark backup 2027-01-08.json". */
+export function getBackupFileName(now: Date): string {
+  const date = [now.getFullYear(), now.getMonth() + 1, now.getDate()]
+    .map((field) => String(field).padStart(2, '0'))
+    .join('-');
+  return `Chordlark backup ${date}.json`;
+}
+
+export function assertBackupSize(byteCount: number): void {
+  if (byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new ImportError(
       'backupTooLarge',
-      `Backup byte count ${bytes.length} exceeds ${MAX_BACKUP_BYTE_COUNT}`,
+      `Backup byte count ${byteCount} exceeds ${MAX_BACKUP_BYTE_COUNT}`,
     );
   }
 }

@@ -34,7 +34,7 @@ const sectionSchema = z.extend(sectionFieldsSchema, { cards: listSchema });
 
 /** Throws an `ImportError` unless the whole file is valid. */
 export function readBackup(bytes: Uint8Array): UserData {
-  assertBackupSize(bytes);
+  assertBackupSize(bytes.length);
   if (bytes.length === 0) {
     throw new ImportError('emptyFile', 'Backup byte count is 0');
   }

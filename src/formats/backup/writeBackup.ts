@@ -11,7 +11,7 @@ export function writeBackup({ voicings, pads, songs }: UserData): Uint8Array {
     songs,
   });
   const bytes = new TextEncoder().encode(json);
-  assertBackupSize(bytes);
+  assertBackupSize(bytes.length);
   return bytes;
 }
 

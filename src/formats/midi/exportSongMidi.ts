@@ -1,4 +1,5 @@
 import type { MidiEvent, MidiTrack } from './midiFile';
+import { MICROSECONDS_PER_MINUTE } from './midiFileConstants';
 import { writeMidiFile } from './writeMidiFile';
 import { arrangeSong } from '../../music/arrangeSong';
 import { BASS_PROGRAM, DRUM_CHANNEL, INSTRUMENT_PROGRAMS } from '../../music/generalMidi';
@@ -7,7 +8,6 @@ import { type Arrangement, type Part, PARTS } from '../../types/arrangement';
 import type { Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
 
-const MICROSECONDS_PER_MINUTE = 60_000_000;
 const TRACK_NAMES: Record<Part, string> = { chords: 'Chords', bass: 'Bass', drums: 'Drums' };
 const CHANNELS: Record<Part, number> = { chords: 1, bass: 2, drums: DRUM_CHANNEL };
 

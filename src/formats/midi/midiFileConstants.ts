@@ -20,5 +20,6 @@ export const META_END_OF_TRACK = 0x2f;
 export const META_TEMPO = 0x51;
 export const META_TIME_SIGNATURE = 0x58;
 
+export const MICROSECONDS_PER_MINUTE = 60_000_000;
 export const TEMPO_BYTE_COUNT = 3;
 export const SUSTAIN_CONTROLLER = 64;

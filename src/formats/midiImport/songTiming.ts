@@ -6,8 +6,7 @@ import type { Meter } from '../../types/song';
 import { clampToRange, listIntegers } from '../../utils/numbers';
 import { type ImportAdjustment, listCountedAdjustment } from '../importedFile';
 import type { MidiEvent } from '../midi/midiFile';
-
-const MICROSECONDS_PER_MINUTE = 60_000_000;
+import { MICROSECONDS_PER_MINUTE } from '../midi/midiFileConstants';
 
 export interface SongTiming extends Meter {
   tempo: number;

@@ -1,0 +1,62 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { SongRow, type SongRowActions } from './SongRow';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/SearchField';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSongList } from '../../hooks/useStores';
+import { searchSongs } from '../../music/songSearch';
+import type { SongSummary } from '../../types/song';
+
+/** With the 4 pt margin of each row, this gives the 16 pt screen margin. */
+const LIST_CONTENT_STYLE = { paddingHorizontal: 12, paddingBottom: 12 };
+/** FlashList would otherwise scroll to hide a row that is added or moved to the top. */
+const SCROLL_ANCHORING = { disabled: true };
+
+export function SearchableSongList(rowActions: SongRowActions): ReactElement {
+  const summaries = useSongList((state) => state.summaries);
+  const columnCount = useIsTablet() ? 2 : 1;
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => searchSongs(summaries, query), [summaries, query]);
+  const listRef = useRef<FlashListRef<SongSummary>>(null);
+  useScrollToTop(listRef);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-2">
+        <SearchField
+          accessibilityLabel="Search songs"
+          placeholder="Search songs"
+          query={query}
+          onChangeQuery={changeQuery}
+        />
+      </View>
+      {matches.length === 0 ? (
+        <EmptyState icon="magnify" title="No matching songs" message="Try part of the song's name.">
+          <Button label="Show all songs" onPress={() => setQuery('')} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={matches}
+          numColumns={columnCount}
+          keyExtractor={(summary) => summary.id}
+          renderItem={({ item }) => <SongRow summary={item} {...rowActions} />}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </>
+  );
+}
