@@ -9,6 +9,8 @@ const BLUETOOTH_DELAY_MS = 800;
 interface MidiControls {
   connectUsb(): void;
   disconnectUsb(): void;
+  /** A busy output fails to open, as when another app holds it. */
+  setUsbBusy(isBusy: boolean): void;
   setBluetoothAccess(access: BluetoothAccess): void;
   setBluetoothDeviceInRange(isInRange: boolean): void;
   getSentMessages(): MidiMessage[];
@@ -51,6 +53,7 @@ export function createBrowserMidiOut(): MidiOut {
   globalThis.midiControls = {
     connectUsb: () => midiOut.connectOutput(USB_PORT),
     disconnectUsb: () => midiOut.disconnectOutput(USB_PORT.id),
+    setUsbBusy: (isBusy) => midiOut.setOutputBusy(USB_PORT.id, isBusy),
     setBluetoothAccess: bluetooth.setAccess,
     setBluetoothDeviceInRange(isInRange) {
       isDeviceInRange = isInRange;

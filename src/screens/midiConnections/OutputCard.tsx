@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+
+import { ChannelSheet } from './ChannelSheet';
+import { describePartChannels } from './channelText';
+import { ActionRow } from '../../components/ActionRow';
+import type { IconName } from '../../components/Icon';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useMidiOutputs } from '../../hooks/useStores';
+import type { ConnectedMidiOutput } from '../../store/midiOutputStore';
+
+const STATUS_LABELS: Record<ConnectedMidiOutput['status'], string> = {
+  closed: 'Off',
+  opening: 'Connecting…',
+  open: 'On',
+  failed: "Couldn't connect",
+};
+
+interface OutputCardProps {
+  output: ConnectedMidiOutput;
+  icon: IconName;
+}
+
+export function OutputCard({ output, icon }: OutputCardProps): ReactElement {
+  const updateOutput = useMidiOutputs((state) => state.updateOutput);
+  const retryOutput = useMidiOutputs((state) => state.retryOutput);
+  const sendTestNote = useMidiOutputs((state) => state.sendTestNote);
+  const [isChannelSheetOpen, setIsChannelSheetOpen] = useState(false);
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={icon}
+        title={output.name}
+        description={STATUS_LABELS[output.status]}
+        value={output.enabled}
+        onChange={(enabled) => void updateOutput(output.id, { enabled })}
+      />
+      {output.status === 'failed' && (
+        <ActionRow
+          icon="refresh"
+          title="Try again"
+          description="Another app may be using this output. Close that app first."
+          onPress={() => void retryOutput(output.id)}
+        />
+      )}
+      {output.status === 'open' && (
+        <>
+          <ActionRow
+            icon="tune-vertical"
+            title={`Channel ${output.channel}`}
+            description={describePartChannels(output)}
+            trailingIcon="chevron-right"
+            onPress={() => setIsChannelSheetOpen(true)}
+          />
+          <SwitchRow
+            icon="metronome"
+            title="Clock out"
+            description="Sends your tempo, start and stop"
+            value={output.clockOut}
+            onChange={(clockOut) => void updateOutput(output.id, { clockOut })}
+          />
+          <ActionRow
+            icon="music-note"
+            title="Send a test note"
+            trailingIcon="play"
+            onPress={() => sendTestNote(output.id)}
+          />
+        </>
+      )}
+      {isChannelSheetOpen && (
+        <ChannelSheet output={output} onClose={() => setIsChannelSheetOpen(false)} />
+      )}
+    </RowGroup>
+  );
+}
