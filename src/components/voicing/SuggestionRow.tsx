@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { ChordChip } from './ChordChip';
+import { useStores } from '../../hooks/useStores';
+import { arrangeSequencePreview } from '../../music/previews';
+import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/songRecords';
+import type { Instrument } from '../../types/song';
+import type { Voicing } from '../../types/voicing';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const PREVIEW_BEATS_PER_CHORD = 2;
+
+interface SuggestionRowProps {
+  voicings: readonly Voicing[];
+  previousVoicing: Voicing | null;
+  instrument: Instrument;
+  onAdd: (voicing: Voicing) => void;
+}
+
+/** A tap plays a suggestion after `previousVoicing` and reveals its Add button. */
+export function SuggestionRow({
+  voicings,
+  previousVoicing,
+  instrument,
+  onAdd,
+}: SuggestionRowProps): ReactElement {
+  const { playback, voicingStore } = useStores();
+  const [selectedVoicingId, setSelectedVoicingId] = useState<string | null>(null);
+
+  function previewSuggestion(voicing: Voicing): void {
+    setSelectedVoicingId(voicing.id);
+    const sequence = previousVoicing ? [previousVoicing, voicing] : [voicing];
+    const arrangement = arrangeSequencePreview(
+      { ...DEFAULT_METER, tempo: DEFAULT_TEMPO, instrument },
+      sequence.map(({ id }) => ({ voicingId: id, beats: PREVIEW_BEATS_PER_CHORD })),
+      voicingStore.getState().voicingsById,
+    );
+    playback.previews.playArrangement(`suggestion:${voicing.id}`, arrangement);
+  }
+
+  function addSuggestion(voicing: Voicing): void {
+    setSelectedVoicingId(null);
+    onAdd(voicing);
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5 tablet:gap-2">
+      {voicings.map((voicing) => (
+        <View key={voicing.id} className="flex-row rounded-full bg-border">
+          <ChordChip
+            voicing={voicing}
+            accessibilityLabel={`Try ${voicing.name}`}
+            isSelected={voicing.id === selectedVoicingId}
+            onPress={() => previewSuggestion(voicing)}
+          />
+          {voicing.id === selectedVoicingId && (
+            <Touchable
+              accessibilityLabel={`Add ${voicing.name}`}
+              onPress={() => addSuggestion(voicing)}
+              className="w-11 items-center justify-center tablet:w-12"
+            >
+              <Icon name="plus" size={22} />
+            </Touchable>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
