@@ -15,6 +15,7 @@ import { Sheet } from '../Sheet';
 
 interface VoicingPickerSheetProps {
   title: string;
+  subtitle?: string;
   instrument: Instrument;
   /** `voicings` must be unlocked. */
   suggestions?: { previousVoicing: Voicing | null; voicings: readonly Voicing[] };
@@ -29,6 +30,7 @@ interface VoicingPickerSheetProps {
 
 export function VoicingPickerSheet({
   title,
+  subtitle,
   instrument,
   suggestions,
   keyFilter,
@@ -66,7 +68,13 @@ export function VoicingPickerSheet({
     ) : null;
 
   return (
-    <Sheet title={title} headerTrailing={headerActions} hasList onClose={onClose}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      headerTrailing={headerActions}
+      hasList
+      onClose={onClose}
+    >
       <VoicingList
         filter={filter}
         onChangeFilter={setFilter}
