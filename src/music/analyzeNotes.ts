@@ -1,7 +1,8 @@
-import { formatChordName } from './chordNames';
+import { formatChordName, spellChordTone } from './chordNames';
 import { type Chord, identifyChord } from './identifyChord';
 import {
   getNoteName,
+  getOctave,
   getPitchClass,
   getPitchClassName,
   normalizeNotes,
@@ -66,4 +67,15 @@ export function analyzeNotes(notes: readonly number[]): NoteAnalysis {
   const sortedNotes = normalizeNotes(notes);
   const chord = identifyChord(sortedNotes);
   return chord ? describeChord(chord, sortedNotes) : describeUnknownChord(sortedNotes);
+}
+
+/** Maps each note to its name within the chord: 68 is G♯4 in E major and A♭4 in F minor. */
+export function spellNotes(sortedNotes: readonly number[]): ReadonlyMap<number, string> {
+  const chord = identifyChord(sortedNotes);
+  return new Map(
+    sortedNotes.map((note) => [
+      note,
+      chord ? `${spellChordTone(chord.root, note)}${getOctave(note)}` : getNoteName(note),
+    ]),
+  );
 }

@@ -6,7 +6,7 @@ const NOTE_LETTERS = 'CDEFGAB';
 const LETTER_OFFSETS = [0, 1, 1, 2, 2, 3, 4, 4, 4, 5, 6, 6];
 
 /** Spells a black key to agree with the root: the third of E is G♯, and that of Fm is A♭. */
-function spellChordTone(root: number, note: number): string {
+export function spellChordTone(root: number, note: number): string {
   const defaultName = getPitchClassName(note);
   if (!isBlackKey(note)) return defaultName;
 

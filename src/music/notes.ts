@@ -25,9 +25,12 @@ export function getPitchClassName(note: number): string {
 }
 
 /** Uses scientific pitch notation: 60 is C4. */
+export function getOctave(note: number): number {
+  return Math.floor(note / SEMITONES_PER_OCTAVE) - 1;
+}
+
 export function getNoteName(note: number): string {
-  const octave = Math.floor(note / SEMITONES_PER_OCTAVE) - 1;
-  return `${getPitchClassName(note)}${octave}`;
+  return `${getPitchClassName(note)}${getOctave(note)}`;
 }
 
 export function isBlackKey(note: number): boolean {

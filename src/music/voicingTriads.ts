@@ -1,11 +1,8 @@
-import { getPitchClass } from './notes';
+import { getPitchClass, MAJOR_THIRD_SEMITONES, MINOR_THIRD_SEMITONES } from './notes';
 import { getPitchClassSet, hasPitchClass, type PitchClassSet } from './pitchClassSets';
 import type { Triad } from './prediction/triads';
 import type { Voicing } from '../types/voicing';
 import { memoize } from '../utils/memoize';
-
-const MINOR_THIRD_SEMITONES = 3;
-const MAJOR_THIRD_SEMITONES = 4;
 
 /** Returns null when `pitchClasses` has no third above `root`. Both thirds read as major (7♯9). */
 export function getThirdQuality(

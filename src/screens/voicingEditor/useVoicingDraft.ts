@@ -1,0 +1,70 @@
+import { useCallback, useState } from 'react';
+
+import { useStores, useVoicings } from '../../hooks/useStores';
+import {
+  createDraft,
+  setDraftNotes,
+  toggleDraftNote,
+  undoDraftEdit,
+  type VoicingDraft,
+} from '../../music/voicingDraft';
+import { DEFAULT_STRUM_FEEL_ID, getStrumFeel } from '../../seed/factoryPresets';
+import type { Voicing } from '../../types/voicing';
+
+const PREVIEW_ID = 'voicingDraft';
+
+interface VoicingDraftControls {
+  draft: VoicingDraft;
+  /** The stored voicing that `draft` started from. */
+  source: Voicing | undefined;
+  playDraft: () => void;
+  /** Keeps its identity, so that unchanged piano keys do not render again. */
+  toggleKey: (note: number) => void;
+  setNotes: (notes: readonly number[]) => void;
+  setName: (name: string) => void;
+  undoEdit: () => void;
+  resetDraft: (source: Voicing) => void;
+}
+
+/** Holds the editor's draft and plays every change to its notes. */
+export function useVoicingDraft(initialVoicingId?: string): VoicingDraftControls {
+  const { playback, settingsStore } = useStores();
+  const [sourceId, setSourceId] = useState(initialVoicingId);
+  const source = useVoicings((state) => (sourceId ? state.voicingsById.get(sourceId) : undefined));
+  const [draft, setDraft] = useState(() => createDraft(source));
+
+  const toggleKey = useCallback(
+    (note: number) => {
+      playback.previews.playNote(note, settingsStore.getState().jamInstrument);
+      setDraft((currentDraft) => toggleDraftNote(currentDraft, note));
+    },
+    [playback, settingsStore],
+  );
+
+  function playNotes(notes: readonly number[]): void {
+    playback.previews.playChord(PREVIEW_ID, {
+      notes,
+      strumFeel: getStrumFeel(DEFAULT_STRUM_FEEL_ID),
+      instrument: settingsStore.getState().jamInstrument,
+    });
+  }
+
+  function applyNoteEdit(editedDraft: VoicingDraft): void {
+    if (editedDraft.notes.length > 0) playNotes(editedDraft.notes);
+    setDraft(editedDraft);
+  }
+
+  return {
+    draft,
+    source,
+    toggleKey,
+    playDraft: () => playNotes(draft.notes),
+    setNotes: (notes) => applyNoteEdit(setDraftNotes(draft, notes)),
+    setName: (typedName) => setDraft({ ...draft, typedName }),
+    undoEdit: () => applyNoteEdit(undoDraftEdit(draft)),
+    resetDraft: (nextSource) => {
+      setSourceId(nextSource.id);
+      setDraft(createDraft(nextSource));
+    },
+  };
+}
