@@ -47,7 +47,11 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
         <Stack.Screen name="Tour" component={TourScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="VoicingEditor" component={VoicingEditorScreen} />
+        <Stack.Screen
+          name="VoicingEditor"
+          component={VoicingEditorScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="MidiConnections" component={MidiConnectionsScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         {/* A native modal would cover the toasts on iOS, so the Paywall is an ordinary route. */}

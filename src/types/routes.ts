@@ -9,7 +9,7 @@ export type SongStackParamList = {
 
 export type TabParamList = {
   Jam: undefined;
-  ChordFactory: undefined;
+  ChordFactory: { isCustomOnly?: boolean } | undefined;
   Song: NavigatorScreenParams<SongStackParamList> | undefined;
   Settings: undefined;
 };
