@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AddVoicingButton } from './AddVoicingButton';
 import { DraftNotice } from './DraftNotice';
 import { SaveButtons, type SaveButtonsProps } from './SaveButtons';
 import { Notice } from '../../components/Notice';
@@ -21,6 +22,7 @@ export function EditorFooter(saveProps: SaveButtonsProps): ReactElement {
       )}
       <View className="flex-row gap-2">
         {!isSavedCustom && <SaveButtons {...saveProps} />}
+        {storedVoicing && <AddVoicingButton voicing={storedVoicing} />}
       </View>
     </View>
   );
