@@ -7,13 +7,12 @@ import type { Song } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
 import { listIntegers } from '../../utils/numbers';
 import { listSongVoicings } from '../songVoicings';
-import { transposeSong } from '../transposeSong';
+import { getSemitoneRange, transposeSong } from '../transposeSong';
 
 const NOW = new Date('2026-01-01T00:00:00.000Z');
 const isUnlockedForFree = (voicing: Voicing) => voicing.freeTier;
 const isUnlockedForPro = () => true;
 
-/** Transposes, and adds the new voicings to the library as a confirmation does. */
 function applyTransposition(
   song: Song,
   semitones: number,
@@ -27,14 +26,8 @@ function applyTransposition(
     isVoicingUnlocked,
     NOW,
   );
-  if (!transposition) throw new Error(`semitones ${semitones} is out of range`);
-  const voicingsById = new Map(originalVoicingsById);
-  transposition.newVoicings.forEach((voicing) => voicingsById.set(voicing.id, voicing));
-  return {
-    ...transposition,
-    voicingsById,
-    voicings: listSongVoicings(transposition.song, voicingsById),
-  };
+  const voicings = listSongVoicings(transposition.song, transposition.voicingsById);
+  return { ...transposition, voicings };
 }
 
 describe('transposeSong', () => {
@@ -56,16 +49,8 @@ describe('transposeSong', () => {
     expect(formatVoicings(voicings)).toBe('Am9 B♭maj7 F/A');
   });
 
-  it.each([61, -61])('returns null when %i semitones leave 0-127', (semitones) => {
-    expect(
-      transposeSong(
-        buildSongWithChords('C'),
-        semitones,
-        FACTORY_VOICINGS_BY_ID,
-        isUnlockedForPro,
-        NOW,
-      ),
-    ).toBeNull();
+  it.each([61, -61])('throws when %i semitones leave 0-127', (semitones) => {
+    expect(() => applyTransposition(buildSongWithChords('C'), semitones)).toThrow(RangeError);
   });
 
   it('returns the same song for 0 semitones', () => {
@@ -98,5 +83,15 @@ describe('transposeSong', () => {
         expect(restored.song).toEqual(song);
       }),
     );
+  });
+});
+
+describe('getSemitoneRange', () => {
+  it.each([
+    { notes: [60, 64, 67], expected: { min: -12, max: 12 } },
+    { notes: [117, 121, 124], expected: { min: -12, max: 3 } },
+    { notes: [2, 5, 9], expected: { min: -2, max: 12 } },
+  ])('is $expected for notes $notes', ({ notes, expected }) => {
+    expect(getSemitoneRange([{ notes }])).toEqual(expected);
   });
 });

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { useChordTint } from '../../../hooks/useChordTint';
+import { getChordColor } from '../../../theme/chordColors';
+import type { Voicing } from '../../../types/voicing';
+
+function ChordCell({ voicing }: { voicing: Voicing }): ReactElement {
+  const { backgroundColor, borderColor } = useChordTint(getChordColor(voicing.root));
+
+  return (
+    <View
+      className="min-w-[22%] max-w-full grow rounded-lg border px-1.5 py-1"
+      style={{ backgroundColor, borderColor }}
+    >
+      <AppText variant="caption" numberOfLines={1} className="text-center font-bold">
+        {voicing.name}
+      </AppText>
+    </View>
+  );
+}
+
+/** Read-only chord names in playing order, four to a line. */
+export function ChordSequence({ voicings }: { voicings: readonly Voicing[] }): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Chords: ${voicings.map(({ name }) => name).join(', ')}`}
+      className="flex-row flex-wrap gap-1"
+    >
+      {voicings.map((voicing, voicingIndex) => (
+        <ChordCell key={voicingIndex} voicing={voicing} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../../components/ActionRow';
+import { isFeatureLocked } from '../../../entitlement/locks';
+import { useProGate } from '../../../hooks/useProGate';
+import { useSongEdit } from '../../../hooks/useSongEdit';
+import { useIsPro, useSongEditor, useStores } from '../../../hooks/useStores';
+import { countRevoicedCards, optimizeVoiceLeading } from '../../../music/optimizeVoiceLeading';
+import { hasChords } from '../../../music/songQueries';
+import { showToast } from '../../../services/toast';
+import { formatCount } from '../../../utils/text';
+
+export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactElement {
+  const { songEditorStore, voicingStore } = useStores();
+  const editSong = useSongEdit();
+  const runWhenUnlocked = useProGate();
+  const isLocked = isFeatureLocked('voiceLeading', useIsPro());
+  const songHasChords = useSongEditor(({ song }) => song !== null && hasChords(song));
+
+  function applyVoiceLeading(): void {
+    const { song } = songEditorStore.getState();
+    if (!song) return;
+    const optimizedSong = optimizeVoiceLeading(song, voicingStore.getState().voicingsById);
+    onDone();
+    if (optimizedSong === song) {
+      showToast({ kind: 'info', title: 'This song is already smooth' });
+    } else if (editSong(() => optimizedSong)) {
+      showToast({
+        kind: 'success',
+        title: `Smoothed ${formatCount(countRevoicedCards(song, optimizedSong), 'chord')}`,
+        detail: 'Same chords, with smaller jumps between them.',
+      });
+    }
+  }
+
+  return (
+    <ActionRow
+      title="Smooth changes"
+      description={songHasChords ? 'Make each chord flow into the next' : 'Add some chords first'}
+      icon="auto-fix"
+      isLocked={isLocked}
+      isDisabled={!songHasChords}
+      onPress={() => runWhenUnlocked('voiceLeading', isLocked, applyVoiceLeading)}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChordSequence } from './ChordSequence';
+import { SemitoneStepper } from './SemitoneStepper';
+import { useTransposition } from './useTransposition';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { Sheet } from '../../../components/Sheet';
+import { useSongEditor, useVoicings } from '../../../hooks/useStores';
+import { detectKey } from '../../../music/keyDetection';
+import { hasChords } from '../../../music/songQueries';
+import { listSongVoicings } from '../../../music/songVoicings';
+import { getSemitoneRange } from '../../../music/transposeSong';
+import type { Song } from '../../../types/song';
+
+const VISIBLE_CHORD_COUNT = 4;
+
+function TransposeControls({ song, onDone }: { song: Song; onDone: () => void }): ReactElement {
+  const voicingsById = useVoicings((state) => state.voicingsById);
+  const {
+    semitones,
+    transposition,
+    isPreviewPlaying,
+    changeSemitones,
+    togglePreview,
+    confirmTransposition,
+  } = useTransposition(song, onDone);
+  const originalVoicings = listSongVoicings(song, voicingsById);
+  const transposedVoicings = listSongVoicings(transposition.song, transposition.voicingsById);
+
+  return (
+    <>
+      <SemitoneStepper
+        semitones={semitones}
+        range={getSemitoneRange(originalVoicings)}
+        originalKey={detectKey(originalVoicings)}
+        onChange={changeSemitones}
+      />
+      <SectionLabel label="Starts with" />
+      <ChordSequence voicings={transposedVoicings.slice(0, VISIBLE_CHORD_COUNT)} />
+      {transposition.hasLockedVoicing && (
+        <Notice icon="lock" message="This song has Pro chords, so moving it needs Pro." />
+      )}
+      <View className="mt-1 flex-row flex-wrap gap-2">
+        <Button
+          label={isPreviewPlaying ? 'Stop' : 'Listen'}
+          icon={isPreviewPlaying ? 'stop' : 'play'}
+          onPress={togglePreview}
+          className="min-w-[45%] grow"
+        />
+        <Button
+          label="Apply"
+          variant="primary"
+          isLocked={transposition.hasLockedVoicing}
+          isDisabled={semitones === 0}
+          onPress={confirmTransposition}
+          className="min-w-[45%] grow"
+        />
+      </View>
+    </>
+  );
+}
+
+export function TransposeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const song = useSongEditor((state) => state.song);
+
+  return (
+    <Sheet
+      title="Higher / Lower"
+      subtitle="Move the whole song to suit your voice"
+      onClose={onClose}
+    >
+      {song && hasChords(song) ? (
+        <TransposeControls song={song} onDone={onClose} />
+      ) : (
+        <Notice message="Add some chords first, then come back to move them higher or lower." />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { isVoicingLocked } from '../../../entitlement/locks';
+import { silenceLockedItems } from '../../../entitlement/silenceLockedItems';
+import { useProGate } from '../../../hooks/useProGate';
+import { useSongEdit } from '../../../hooks/useSongEdit';
+import { useIsPro, useStores, useVoicings } from '../../../hooks/useStores';
+import { arrangeSequencePreview } from '../../../music/previews';
+import { transposeSong, type Transposition } from '../../../music/transposeSong';
+import type { Arrangement } from '../../../types/arrangement';
+import type { Song } from '../../../types/song';
+import type { Voicing } from '../../../types/voicing';
+import { useSongPreview } from '../useSongPreview';
+
+interface TranspositionControls {
+  semitones: number;
+  transposition: Transposition;
+  isPreviewPlaying: boolean;
+  changeSemitones: (semitones: number) => void;
+  togglePreview: () => void;
+  confirmTransposition: () => void;
+}
+
+function arrangeTransposition({ song, voicingsById }: Transposition, isPro: boolean): Arrangement {
+  const { sections } = silenceLockedItems(song, voicingsById, isPro);
+  const cards = sections.flatMap((section) => section.cards);
+  return arrangeSequencePreview(song, cards, voicingsById);
+}
+
+/** A pending transposition of `song`. Nothing is saved before `confirmTransposition`. */
+export function useTransposition(song: Song, onApplied: () => void): TranspositionControls {
+  const [semitones, setSemitones] = useState(0);
+  const { entitlementStore } = useStores();
+  const voicingsById = useVoicings((state) => state.voicingsById);
+  const isPro = useIsPro();
+  const editSong = useSongEdit();
+  const runWhenUnlocked = useProGate();
+  const preview = useSongPreview('transposition');
+  const transposition = createTransposition(semitones);
+
+  /** Reads the store, so that a purchase made on confirming reuses the factory voicings. */
+  function isVoicingUnlocked(voicing: Voicing): boolean {
+    return !isVoicingLocked(voicing, entitlementStore.getState().isPro);
+  }
+
+  function createTransposition(semitoneOffset: number): Transposition {
+    return transposeSong(song, semitoneOffset, voicingsById, isVoicingUnlocked, new Date());
+  }
+
+  function changeSemitones(nextSemitones: number): void {
+    setSemitones(nextSemitones);
+    preview.playPreview(() => arrangeTransposition(createTransposition(nextSemitones), isPro));
+  }
+
+  function applyTransposition(): void {
+    const { song: transposedSong, newVoicings } = createTransposition(semitones);
+    if (editSong(() => transposedSong, { newVoicings })) onApplied();
+  }
+
+  return {
+    semitones,
+    transposition,
+    isPreviewPlaying: preview.isPreviewPlaying,
+    changeSemitones,
+    togglePreview: () => preview.togglePreview(() => arrangeTransposition(transposition, isPro)),
+    confirmTransposition: () =>
+      runWhenUnlocked('voicing', transposition.hasLockedVoicing, applyTransposition),
+  };
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import { CardVoicingPicker } from './CardVoicingPicker';
+import { useAddCards } from './useAddCards';
+import { IconButton } from '../../../components/IconButton';
+import { useSongEditor, useVoicings } from '../../../hooks/useStores';
+import { arrangeCardAudition } from '../../../music/previews';
+import { getCardVoicing, getSectionIndex } from '../../../music/songQueries';
+import type { ChordCard, Song } from '../../../types/song';
+import type { VoicingsById } from '../../../types/voicing';
+import { type ArrangePreview, useSongPreview } from '../useSongPreview';
+
+const MAX_SUMMARY_CARD_COUNT = 5;
+
+interface AddCardSheetProps {
+  sectionId: string;
+  onClose: () => void;
+}
+
+function getSectionCards(song: Song, sectionId: string): ChordCard[] {
+  return song.sections[getSectionIndex(song, sectionId)].cards;
+}
+
+function formatLastCards(cards: readonly ChordCard[], voicingsById: VoicingsById): string {
+  if (cards.length === 0) return 'Add as many as you like';
+  const names = cards
+    .slice(-MAX_SUMMARY_CARD_COUNT)
+    .map((card) => getCardVoicing(card, voicingsById)?.name ?? 'Rest');
+  return `${cards.length > names.length ? '… ' : ''}${names.join(' · ')}`;
+}
+
+/** Stays open after a selection, so that each further chord takes one tap. */
+export function AddCardSheet({ sectionId, onClose }: AddCardSheetProps): ReactElement | null {
+  const [addedCardCount, setAddedCardCount] = useState(0);
+  const song = useSongEditor((state) => state.song);
+  const undoEdit = useSongEditor((state) => state.undoEdit);
+  const voicingsById = useVoicings((state) => state.voicingsById);
+  const addCards = useAddCards(sectionId);
+  const { auditionEdit } = useSongPreview('addedCard');
+
+  if (!song) return null;
+  const cards = getSectionCards(song, sectionId);
+
+  const arrangeLastCard: ArrangePreview = (editedSong) => {
+    const [lastCard] = getSectionCards(editedSong, sectionId).slice(-1);
+    return arrangeCardAudition(editedSong, lastCard, voicingsById);
+  };
+
+  function addCard(voicingId: string | null): void {
+    if (!addCards([voicingId])) return;
+    setAddedCardCount((count) => count + 1);
+    auditionEdit(arrangeLastCard);
+  }
+
+  function undoLastCard(): void {
+    undoEdit();
+    setAddedCardCount((count) => count - 1);
+  }
+
+  const undoButton = (
+    <IconButton
+      icon="undo"
+      accessibilityLabel="Undo last chord"
+      isDisabled={addedCardCount === 0}
+      onPress={undoLastCard}
+    />
+  );
+
+  return (
+    <CardVoicingPicker
+      title="Add chords"
+      subtitle={formatLastCards(cards, voicingsById)}
+      song={song}
+      position={{ sectionId, cardIndex: cards.length }}
+      headerTrailing={undoButton}
+      onSelect={addCard}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { isDrumPresetLocked } from '../../../entitlement/locks';
+import { useIsPro } from '../../../hooks/useStores';
+import { matchesMeter } from '../../../music/drumPatterns';
+import { DRUM_PRESETS } from '../../../seed/factoryPresets';
+import type { Meter } from '../../../types/song';
+
+const MAX_SHORTCUT_COUNT = 2;
+
+interface DrumShortcutsProps {
+  meter: Meter;
+  onSelect: (drumPresetId: string) => void;
+  onOpenPicker: () => void;
+}
+
+/** For a section without drums: the first unlocked presets for `meter`, then the picker. */
+export function DrumShortcuts({ meter, onSelect, onOpenPicker }: DrumShortcutsProps): ReactElement {
+  const isPro = useIsPro();
+  const drumPresets = DRUM_PRESETS.filter(
+    (drumPreset) => matchesMeter(drumPreset, meter) && !isDrumPresetLocked(drumPreset.id, isPro),
+  ).slice(0, MAX_SHORTCUT_COUNT);
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {drumPresets.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          icon="plus"
+          accessibilityLabel={`Add ${name} drums`}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+      <Chip
+        label="Browse"
+        trailingIcon="chevron-right"
+        accessibilityLabel="Browse drums"
+        onPress={onOpenPicker}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useCallback, useEffect } from 'react';
+
+import { usePlaybackState, useStores } from '../../hooks/useStores';
+import type { Arrangement } from '../../types/arrangement';
+import type { Song } from '../../types/song';
+import type { VoicingsById } from '../../types/voicing';
+
+/** Receives the state at the time of the call, which includes an edit or purchase just made. */
+export type ArrangePreview = (
+  song: Song,
+  voicingsById: VoicingsById,
+  isPro: boolean,
+) => Arrangement;
+
+interface SongPreview {
+  isPreviewPlaying: boolean;
+  /** Stops the song, so that the two never overlap. */
+  playPreview: (arrangePreview: ArrangePreview) => void;
+  togglePreview: (arrangePreview: ArrangePreview) => void;
+  /** Does nothing while the song plays, because the edit is heard in the song. */
+  auditionEdit: (arrangePreview: ArrangePreview) => void;
+  stopPreview: () => void;
+}
+
+/** Plays previews in the open song's tempo, meter and instrument. Unmounting stops them. */
+export function useSongPreview(previewId: string): SongPreview {
+  const { playback, playbackStore, songEditorStore, voicingStore, entitlementStore } = useStores();
+  const isPreviewPlaying = usePlaybackState((state) => state.activePreviewId === previewId);
+
+  const stopPreview = useCallback(() => {
+    if (playbackStore.getState().activePreviewId === previewId) playback.previews.stop();
+  }, [playback, playbackStore, previewId]);
+
+  useEffect(() => stopPreview, [stopPreview]);
+
+  function isSongPlaying(): boolean {
+    return playbackStore.getState().status !== 'stopped';
+  }
+
+  function playPreview(arrangePreview: ArrangePreview): void {
+    const { song } = songEditorStore.getState();
+    if (!song) return;
+    if (isSongPlaying()) playback.transport.stop();
+    const { voicingsById } = voicingStore.getState();
+    const { isPro } = entitlementStore.getState();
+    playback.previews.playArrangement(previewId, arrangePreview(song, voicingsById, isPro));
+  }
+
+  function auditionEdit(arrangePreview: ArrangePreview): void {
+    if (!isSongPlaying()) playPreview(arrangePreview);
+  }
+
+  const togglePreview = isPreviewPlaying ? stopPreview : playPreview;
+  return { isPreviewPlaying, playPreview, stopPreview, togglePreview, auditionEdit };
+}
