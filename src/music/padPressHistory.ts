@@ -1,7 +1,9 @@
+import { addSection, editSection } from './sectionEdits';
+import { createCard } from './songRecords';
 import { getBeatDurationMs } from './timing';
 import type { PadPress } from '../types/jam';
 import { CARD_BEATS_RANGE } from '../types/limits';
-import type { ChordCard, Song } from '../types/song';
+import { type ChordCard, SECTION_KINDS, type Song } from '../types/song';
 
 const MAX_PAD_PRESS_COUNT = 16;
 
@@ -34,4 +36,21 @@ export function convertPadPressesToCards(
     startBeat += beats;
     return { voicingId, beats, velocity };
   });
+}
+
+/** Fills the last section of `song` if it is empty. Otherwise appends one of the first unused kind. */
+export function addPadPressesToSong(
+  song: Song,
+  history: readonly PadPress[],
+  { tempo, strumFeelId }: { tempo: number; strumFeelId: string },
+): Song {
+  const playedCards = convertPadPressesToCards(history, { tempo, timeSigNum: song.timeSigNum });
+  const cards = playedCards.map((fields) => createCard({ ...fields, strumFeelId }));
+  const lastSection = song.sections.at(-1);
+  if (lastSection?.cards.length === 0) return editSection(song, lastSection.id, () => ({ cards }));
+
+  const unusedKind = SECTION_KINDS.find((kind) =>
+    song.sections.every((section) => section.kind !== kind),
+  );
+  return addSection(song, unusedKind ?? 'A', cards);
 }

@@ -3,8 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '../database/database';
 import { savePads } from '../database/padRepository';
 import { padSchema, parseRecord } from '../formats/recordSchemas';
+import { appendPadPress } from '../music/padPressHistory';
 import { findFreeSlot, isSlotFree, sortPads } from '../music/padSlots';
-import type { JamPad } from '../types/jam';
+import type { JamPad, PadPress } from '../types/jam';
 import { MAX_PAD_COUNT } from '../types/limits';
 import { createId } from '../utils/createId';
 
@@ -14,29 +15,39 @@ type PadFields = Pick<JamPad, 'voicingId' | 'color'>;
 export interface PadState {
   /** Ascending by slot. */
   pads: readonly JamPad[];
+  /** Oldest first. Not persisted. */
+  padPressHistory: readonly PadPress[];
   /** `slot` must be free, and defaults to the first free one. */
   addPad(fields: PadFields, slot?: number): Promise<void>;
-  replacePadVoicing(padId: string, voicingId: string): Promise<void>;
+  /** The pad keeps its colour unless `color` is given. */
+  replacePadVoicing(padId: string, voicingId: string, color?: string): Promise<void>;
   setPadColor(padId: string, color: string): Promise<void>;
   /** Swaps with the pad at `slot`, if there is one. */
   movePad(padId: string, slot: number): Promise<void>;
   removePad(padId: string): Promise<void>;
   /** Replaces all pads, filling the slots from 0. */
   setPalette(palette: readonly PadFields[]): Promise<void>;
+  recordPadPress(padPress: PadPress): void;
+  clearPadPressHistory(): void;
 }
 
 export type PadStore = StoreApi<PadState>;
 
 export function createPadStore(database: Database, initialPads: readonly JamPad[]): PadStore {
-  const store = createStore<PadState>()(() => ({
+  const store = createStore<PadState>()((set) => ({
     pads: initialPads,
+    padPressHistory: [],
     addPad: (fields, slot) =>
       editPads((pads) => [...pads, createPad(fields, resolveFreeSlot(pads, slot))]),
-    replacePadVoicing: (padId, voicingId) => updatePad(padId, { voicingId }),
+    replacePadVoicing: (padId, voicingId, color) =>
+      updatePad(padId, color ? { voicingId, color } : { voicingId }),
     setPadColor: (padId, color) => updatePad(padId, { color }),
     movePad: (padId, slot) => editPads((pads) => swapSlots(pads, getPad(pads, padId).slot, slot)),
     removePad: (padId) => editPads((pads) => pads.filter((pad) => pad.id !== padId)),
     setPalette: (palette) => editPads(() => palette.map(createPad)),
+    recordPadPress: (padPress) =>
+      set((state) => ({ padPressHistory: appendPadPress(state.padPressHistory, padPress) })),
+    clearPadPressHistory: () => set({ padPressHistory: [] }),
   }));
 
   async function editPads(edit: (pads: readonly JamPad[]) => JamPad[]): Promise<void> {

@@ -13,6 +13,8 @@ export interface PadControls {
   setFocused(isFocused: boolean): void;
   /** Touch-down. A pad that is not in the configuration is ignored. */
   press(padId: string, velocity: number): void;
+  /** A press that has no touch-up, as from a screen reader: rings for one bar in both modes. */
+  trigger(padId: string, velocity: number): void;
   /** Touch-up: ends the chord only when sustain is enabled. */
   release(padId: string): void;
   /** A cancelled touch: ends the chord in both modes. */
@@ -35,6 +37,8 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
   let isSustainEnabled = false;
   let ringDurationMs = 0;
   let pressCount = 0;
+  /** The latest pad, unless it is sustained. The ring timeout or the next press ends it. */
+  let ringingPadId: string | null = null;
   let cancelRingTimeout: CancelTimer | null = null;
 
   function isActive(): boolean {
@@ -67,13 +71,15 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
     clipSet.setPlayersLoaded(isActive() && hasLocalSound(getRouting()));
   }
 
-  function press(padId: string, velocity: number): void {
+  function startPad(padId: string, velocity: number, isSustained: boolean): void {
     const clip = clipSet.getClip(padId, pressCount);
     if (!clip || !isActive()) return;
     pressCount += 1;
 
     // Player calls can block, so every MIDI message goes out before the first of them.
-    const replacedClips = endMidiNotes(isSustainEnabled ? [padId] : listSoundingPadIds());
+    const replacedClips = endMidiNotes(
+      listSoundingPadIds().filter((id) => id === padId || id === ringingPadId),
+    );
     midi.startNotes(clip.notes, velocity);
     soundingClipsByPadId.set(padId, clip);
 
@@ -82,7 +88,9 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
 
     // The note-offs are not queued ahead, because they would end the same pitches of the next pad.
     cancelRingTimeout?.();
-    if (!isSustainEnabled) cancelRingTimeout = audio.clock.setTimeout(stopAll, ringDurationMs);
+    ringingPadId = isSustained ? null : padId;
+    if (isSustained) return;
+    cancelRingTimeout = audio.clock.setTimeout(() => stopPads([padId]), ringDurationMs);
   }
 
   return {
@@ -106,7 +114,8 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
       midi.setOutputs(getRouting().outputs);
       updatePlayers();
     },
-    press,
+    press: (padId, velocity) => startPad(padId, velocity, isSustainEnabled),
+    trigger: (padId, velocity) => startPad(padId, velocity, false),
     release(padId) {
       if (isSustainEnabled) stopPads([padId]);
     },

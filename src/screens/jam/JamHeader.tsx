@@ -1,0 +1,21 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { MidiClockButton } from './MidiClockButton';
+import { MidiStatusButton } from './MidiStatusButton';
+import { usePalette } from './usePalette';
+import { IconButton } from '../../components/IconButton';
+import { TabHeader } from '../../components/TabHeader';
+import { detectKey, formatKeyName } from '../../music/keyDetection';
+
+export function JamHeader({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
+  const palette = usePalette();
+  const key = useMemo(() => detectKey(palette.map(({ voicing }) => voicing)), [palette]);
+
+  return (
+    <TabHeader overline={key ? `Key of ${formatKeyName(key)}` : 'Chordlark'} title="Jam">
+      <MidiClockButton />
+      <MidiStatusButton />
+      <IconButton icon="dots-horizontal" accessibilityLabel="Jam menu" onPress={onOpenMenu} />
+    </TabHeader>
+  );
+}

@@ -1,0 +1,74 @@
+import { type ComposedGesture, Gesture, PointerType } from 'react-native-gesture-handler';
+import { type SharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { PadTouch } from '../../playback/pads/touchVelocity';
+
+const HIGHLIGHT_FADE_MS = 280;
+const UNREACHABLE_PAN_DISTANCE = 10_000;
+
+interface PadGestureOptions {
+  testId: string;
+  padHeight: SharedValue<number>;
+  highlightOpacity: SharedValue<number>;
+  isLongPressEnabled: boolean;
+  onPress: (touch: PadTouch) => void;
+  onRelease: () => void;
+  onCancel: () => void;
+  onLongPress: () => void;
+}
+
+/** Runs on the UI thread. Each new touch on the pad is a press, and the last to lift releases it. */
+export function createPadGesture({
+  testId,
+  padHeight,
+  highlightOpacity,
+  isLongPressEnabled,
+  onPress,
+  onRelease,
+  onCancel,
+  onLongPress,
+}: PadGestureOptions): ComposedGesture {
+  function startPress(y: number, pressure: number | null): void {
+    'worklet';
+    scheduleOnRN(onPress, { heightRatio: 1 - y / padHeight.get(), pressure });
+    highlightOpacity.set(1);
+  }
+
+  function fadeHighlight(): void {
+    'worklet';
+    highlightOpacity.set(withTiming(0, { duration: HIGHLIGHT_FADE_MS }));
+  }
+
+  // It finishes with fail(), because a recognized gesture cancels touches on other controls.
+  const touchGesture = Gesture.Manual()
+    .withTestId(`${testId}-touch`)
+    .onTouchesDown(({ pointerType, changedTouches }) => {
+      if (pointerType !== PointerType.STYLUS) startPress(changedTouches[0].y, null);
+    })
+    .onTouchesUp(({ numberOfTouches }, manager) => {
+      if (numberOfTouches > 0) return;
+      scheduleOnRN(onRelease);
+      fadeHighlight();
+      manager.fail();
+    })
+    .onTouchesCancelled(() => {
+      scheduleOnRN(onCancel);
+      fadeHighlight();
+    });
+
+  // Only a pan reports pressure. It begins on contact and never activates.
+  const stylusGesture = Gesture.Pan()
+    .withTestId(`${testId}-stylus`)
+    .minDistance(UNREACHABLE_PAN_DISTANCE)
+    .onBegin(({ pointerType, y, stylusData }) => {
+      if (pointerType === PointerType.STYLUS) startPress(y, stylusData?.pressure || null);
+    });
+
+  const longPressGesture = Gesture.LongPress()
+    .withTestId(`${testId}-long-press`)
+    .enabled(isLongPressEnabled)
+    .onStart(() => scheduleOnRN(onLongPress));
+
+  return Gesture.Simultaneous(touchGesture, stylusGesture, longPressGesture);
+}
