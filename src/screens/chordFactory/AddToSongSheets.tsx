@@ -8,7 +8,7 @@ import { useOpenSong } from '../../hooks/useOpenSong';
 import { useIsPro, useStores } from '../../hooks/useStores';
 import { addCards } from '../../music/cardEdits';
 import { getNewSongName } from '../../music/newSongName';
-import { createSong } from '../../music/songRecords';
+import { createSection, createSong } from '../../music/songRecords';
 import { showToast } from '../../services/toast';
 import type { Section, Song, SongSummary } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
@@ -29,9 +29,14 @@ export function AddToSongSheets({ voicing, onAdded, onClose }: AddToSongSheetsPr
   const { runAction } = useAsyncAction();
   const [selectedSong, setSelectedSong] = useState<Song | null>(null);
 
+  /** `section` becomes the first section of a song that has none. */
   function appendCard(song: Song, section: Section): Song {
-    return addCards(song, section.id, [{ voicingId: voicing.id }], (previousCard) =>
-      getNewCardSettings(previousCard, isPro),
+    const sections = song.sections.length > 0 ? song.sections : [section];
+    return addCards(
+      { ...song, sections },
+      section.id,
+      [{ voicingId: voicing.id }],
+      (previousCard) => getNewCardSettings(previousCard, isPro),
     );
   }
 
@@ -62,8 +67,8 @@ export function AddToSongSheets({ voicing, onAdded, onClose }: AddToSongSheetsPr
 
   async function selectSong(summary: SongSummary): Promise<void> {
     const song = await songListStore.getState().loadSong(summary.id);
-    if (song.sections.length === 1) await addToSection(song, song.sections[0]);
-    else setSelectedSong(song);
+    if (song.sections.length > 1) setSelectedSong(song);
+    else await addToSection(song, song.sections.at(0) ?? createSection('A', []));
   }
 
   return (

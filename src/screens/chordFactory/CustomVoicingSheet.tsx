@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+
+import { AddVoicingSheet } from './AddVoicingSheet';
+import { DeleteVoicingDialog } from './DeleteVoicingDialog';
+import { VoicingInUseSheet } from './VoicingInUseSheet';
+import { ActionRow } from '../../components/ActionRow';
+import { RenameDialog } from '../../components/RenameDialog';
+import { RowGroup } from '../../components/RowGroup';
+import { isVoicingLocked } from '../../entitlement/locks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useProGate } from '../../hooks/useProGate';
+import { useIsPro, useStores } from '../../hooks/useStores';
+import { showToast } from '../../services/toast';
+import type { VoicingUsage } from '../../store/data/voicingUsage';
+import { MAX_VOICING_NAME_LENGTH } from '../../types/limits';
+import type { Voicing } from '../../types/voicing';
+
+type Step =
+  { name: 'menu' | 'rename' | 'confirmDeletion' } | { name: 'inUse'; usage: VoicingUsage };
+
+interface CustomVoicingSheetProps {
+  voicing: Voicing;
+  onEdit: (voicing: Voicing) => void;
+  onClose: () => void;
+}
+
+/** The menu of a custom voicing. Rename and Delete stay available while the voicing is locked. */
+export function CustomVoicingSheet({
+  voicing,
+  onEdit,
+  onClose,
+}: CustomVoicingSheetProps): ReactElement {
+  const { voicingStore } = useStores();
+  const runWhenUnlocked = useProGate();
+  const { runAction } = useAsyncAction();
+  const isLocked = isVoicingLocked(voicing, useIsPro());
+  const [step, setStep] = useState<Step>({ name: 'menu' });
+
+  function editVoicing(): void {
+    onClose();
+    onEdit(voicing);
+  }
+
+  function duplicateVoicing(): void {
+    void runAction("Couldn't duplicate this chord", async () => {
+      const copy = await voicingStore.getState().duplicateVoicing(voicing.id);
+      onClose();
+      showToast({ kind: 'success', title: `Added ${copy.name} to My Chords` });
+    });
+  }
+
+  function requestDeletion(): void {
+    void runAction("Couldn't check where this chord is used", async () => {
+      const usage = await voicingStore.getState().findVoicingUsage(voicing.id);
+      const isInUse = usage.songs.length > 0 || usage.pads.length > 0;
+      setStep(isInUse ? { name: 'inUse', usage } : { name: 'confirmDeletion' });
+    });
+  }
+
+  switch (step.name) {
+    case 'rename':
+      return (
+        <RenameDialog
+          title="Rename chord"
+          initialName={voicing.name}
+          maxLength={MAX_VOICING_NAME_LENGTH}
+          onRename={(name) => voicingStore.getState().renameVoicing(voicing.id, name)}
+          onClose={onClose}
+        />
+      );
+    case 'confirmDeletion':
+      return <DeleteVoicingDialog voicing={voicing} onClose={onClose} />;
+    case 'inUse':
+      return <VoicingInUseSheet voicingName={voicing.name} usage={step.usage} onClose={onClose} />;
+    case 'menu':
+      return (
+        <AddVoicingSheet voicing={voicing} onClose={onClose}>
+          <RowGroup>
+            <ActionRow
+              icon="piano"
+              title="Edit notes"
+              isLocked={isLocked}
+              onPress={() => runWhenUnlocked('voicing', isLocked, editVoicing)}
+            />
+            <ActionRow
+              icon="pencil-outline"
+              title="Rename"
+              onPress={() => setStep({ name: 'rename' })}
+            />
+            <ActionRow
+              icon="content-copy"
+              title="Duplicate"
+              isLocked={isLocked}
+              onPress={() => runWhenUnlocked('voicing', isLocked, duplicateVoicing)}
+            />
+            <ActionRow
+              icon="trash-can-outline"
+              title="Delete"
+              isDestructive
+              onPress={requestDeletion}
+            />
+          </RowGroup>
+        </AddVoicingSheet>
+      );
+  }
+}
