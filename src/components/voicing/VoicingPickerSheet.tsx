@@ -41,37 +41,40 @@ export function VoicingPickerSheet({
   onClose,
 }: VoicingPickerSheetProps): ReactElement {
   const navigation = useNavigation();
-  const { playback } = useStores();
+  const { playback, playbackStore } = useStores();
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
   const selectVoicing = useCallback(
     (voicing: Voicing) => {
-      playVoicing(playback.previews, voicing, instrument);
+      const isSongStopped = playbackStore.getState().status === 'stopped';
+      if (isSongStopped) playVoicing(playback.previews, voicing, instrument);
       onSelect(voicing);
     },
-    [playback, instrument, onSelect],
+    [playback, playbackStore, instrument, onSelect],
   );
 
-  const headerActions = (
-    <>
-      {headerTrailing}
-      {onSelectRest && <Button label="Rest" icon="music-rest-quarter" onPress={onSelectRest} />}
-    </>
-  );
-  const listHeader =
-    suggestions && !hasSearchCriteria(filter) ? (
-      <View className="gap-2.5 px-4 pb-2.5">
-        <SectionLabel label="Try next" />
-        <SuggestionRow {...suggestions} instrument={instrument} onAdd={onSelect} />
-        <SectionLabel label="Chords" />
+  const listHeader = (
+    <View className="gap-2 px-4 pb-2">
+      {suggestions && (
+        <>
+          <SectionLabel label="Try next" />
+          <SuggestionRow {...suggestions} instrument={instrument} onAdd={onSelect} />
+        </>
+      )}
+      <View className="flex-row items-center gap-3 py-0.5">
+        <View className="flex-1">
+          <SectionLabel label="Chords" />
+        </View>
+        {onSelectRest && <Button label="Rest" icon="music-rest-quarter" onPress={onSelectRest} />}
       </View>
-    ) : null;
+    </View>
+  );
 
   return (
     <Sheet
       title={title}
       subtitle={subtitle}
-      headerTrailing={headerActions}
+      headerTrailing={headerTrailing}
       hasList
       onClose={onClose}
     >
@@ -82,7 +85,7 @@ export function VoicingPickerSheet({
         keyFilter={keyFilter}
         isUnlockedFirst
         selectedVoicingId={selectedVoicingId}
-        header={listHeader}
+        header={hasSearchCriteria(filter) ? null : listHeader}
         onSelect={selectVoicing}
         onAdd={selectVoicing}
         onBuild={() => navigation.navigate('VoicingEditor', {})}

@@ -2,8 +2,8 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { AddVoicingSheet } from './AddVoicingSheet';
-import { CustomVoicingSheet } from './CustomVoicingSheet';
 import { CustomVoicingsHeader } from './CustomVoicingsHeader';
+import { CustomVoicingSheet } from './CustomVoicingSheet';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/TabHeader';
 import { VoicingList } from '../../components/voicing/VoicingList';
