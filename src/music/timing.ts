@@ -41,12 +41,15 @@ export function formatMeter({ timeSigNum, timeSigDen }: Meter): string {
   return `${timeSigNum}/${timeSigDen}`;
 }
 
-export function countSectionBeats(section: Section): number {
+export function countSectionBeats(section: Pick<Section, 'cards'>): number {
   return section.cards.reduce((beatCount, card) => beatCount + card.beats, 0);
 }
 
 /** The number of beats that the last bar of `section` lacks; 0 when it ends on a bar line. */
-export function countMissingBeats(section: Section, { timeSigNum }: Meter): number {
+export function countMissingBeats(
+  section: Section,
+  { timeSigNum }: Pick<Meter, 'timeSigNum'>,
+): number {
   return (timeSigNum - (countSectionBeats(section) % timeSigNum)) % timeSigNum;
 }
 

@@ -1,12 +1,18 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SongLoader } from './songEditor/SongLoader';
 import { Screen } from '../components/Screen';
-import { TabHeader } from '../components/TabHeader';
+import type { SongStackParamList } from '../types/routes';
 
-export function SongEditorScreen(): ReactElement {
+type SongEditorScreenProps = NativeStackScreenProps<SongStackParamList, 'SongEditor'>;
+
+export function SongEditorScreen({ route }: SongEditorScreenProps): ReactElement {
+  const { songId } = route.params;
+
   return (
     <Screen>
-      <TabHeader overline="Chordlark" title="SongEditor" />
+      <SongLoader key={songId} songId={songId} />
     </Screen>
   );
 }

@@ -68,7 +68,7 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
   let session: EditingSession | null = null;
   let requestedSongId: string | null = null;
 
-  const store = createStore<SongEditorState>()((set) => ({
+  const store = createStore<SongEditorState>()(() => ({
     ...CLOSED_STATE,
     saveError: null,
     openSong,
@@ -77,8 +77,8 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
     saveEdits,
     undoEdit: () => applyHistoryStep('undo'),
     redoEdit: () => applyHistoryStep('redo'),
-    setCursor: (cursor) => set({ cursor }),
-    setLoopedSectionId: (loopedSectionId) => set({ loopedSectionId }),
+    setCursor: (cursor) => updateSelection({ cursor }),
+    setLoopedSectionId: (loopedSectionId) => updateSelection({ loopedSectionId }),
   }));
 
   function openSong(songId: string): Promise<void> {
@@ -105,6 +105,14 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
     session = nextSession;
     releaseSavedDrafts(context, session?.draft.song.id);
     store.setState({ ...CLOSED_STATE, song: session?.draft.song ?? null });
+  }
+
+  /** The playhead lags an edit by up to a bar, so `changes` can refer to a removed record. */
+  function updateSelection(changes: Partial<SongSelection>): void {
+    const { song, cursor, loopedSectionId } = store.getState();
+    if (song) {
+      store.setState(reconcileSelection({ cursor, loopedSectionId, ...changes }, song));
+    }
   }
 
   function applyEdit(edit: SongEdit, { newVoicings = [], undoGroupId }: EditOptions = {}): void {

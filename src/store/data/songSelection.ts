@@ -1,4 +1,5 @@
-import { findCardLocation } from '../../music/songQueries';
+import { findCardLocation, getSectionIndex } from '../../music/songQueries';
+import { countSectionBeats } from '../../music/timing';
 import type { Song } from '../../types/song';
 
 export interface SongCursor {
@@ -11,6 +12,21 @@ export interface SongSelection {
   /** Null for the start of the song. */
   cursor: SongCursor | null;
   loopedSectionId: string | null;
+}
+
+export function countBeatsBeforeCursor(song: Song, cursor: SongCursor | null): number {
+  if (!cursor) return 0;
+  const sectionIndex = getSectionIndex(song, cursor.sectionId);
+  const { cards } = song.sections[sectionIndex];
+  const cardIndex = cursor.cardId === null ? 0 : cards.findIndex(({ id }) => id === cursor.cardId);
+  const earlierCards = song.sections.slice(0, sectionIndex).flatMap((section) => section.cards);
+  return countSectionBeats({ cards: [...earlierCards, ...cards.slice(0, cardIndex)] });
+}
+
+/** The card on which the cursor is drawn. Null in a section without cards. */
+export function findCursorCardId(song: Song, cursor: SongCursor | null): string | null {
+  const section = song.sections.at(cursor ? getSectionIndex(song, cursor.sectionId) : 0);
+  return cursor?.cardId ?? section?.cards.at(0)?.id ?? null;
 }
 
 /** Adjusts `selection` after an edit, so that it refers only to records of `song`. */

@@ -1,0 +1,72 @@
+import { useEffect, useRef } from 'react';
+import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import { type AnimatedRef, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+
+import type { CardPage } from './useCardPage';
+import type { ViewportStore } from '../viewportStore';
+
+interface CardScrollOptions {
+  sectionId: string;
+  page: CardPage;
+  columnCount: number;
+  viewportStore: ViewportStore;
+}
+
+export interface CardScroll {
+  scrollRef: AnimatedRef<ScrollView>;
+  scrollViewProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll'>;
+  handleGridLayout: (event: LayoutChangeEvent) => void;
+}
+
+/**
+ * Keeps the viewport's target card visible in a scroll view whose content starts with the card
+ * grid. It scrolls without a render, so that following the playhead costs none.
+ */
+export function useCardScroll({
+  sectionId,
+  page,
+  columnCount,
+  viewportStore,
+}: CardScrollOptions): CardScroll {
+  const { cards, pageIndex } = page;
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const metricsRef = useRef({ scrollOffset: 0, visibleHeight: 0, gridHeight: 0 });
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, pageIndex]);
+
+  useEffect(() => {
+    function scrollToCard(cardIndex: number): void {
+      const { scrollOffset, visibleHeight, gridHeight } = metricsRef.current;
+      const rowHeight = gridHeight / Math.ceil(cards.length / columnCount);
+      const rowTop = Math.floor(cardIndex / columnCount) * rowHeight;
+      const isVisible =
+        rowTop >= scrollOffset && rowTop + rowHeight <= scrollOffset + visibleHeight;
+      if (!isVisible) scrollRef.current?.scrollTo({ y: rowTop, animated: !isMotionReduced });
+    }
+
+    return viewportStore.subscribe(({ target, isFollowingPlayhead }) => {
+      if (!isFollowingPlayhead || target?.sectionId !== sectionId) return;
+      const cardIndex =
+        target.cardId === null ? 0 : cards.findIndex(({ id }) => id === target.cardId);
+      if (cardIndex >= 0 && cards.length > 0) scrollToCard(cardIndex);
+    });
+  }, [viewportStore, scrollRef, sectionId, cards, columnCount, isMotionReduced]);
+
+  return {
+    scrollRef,
+    scrollViewProps: {
+      onLayout({ nativeEvent }) {
+        metricsRef.current.visibleHeight = nativeEvent.layout.height;
+      },
+      onScroll({ nativeEvent }) {
+        metricsRef.current.scrollOffset = nativeEvent.contentOffset.y;
+      },
+    },
+    handleGridLayout({ nativeEvent }) {
+      metricsRef.current.gridHeight = nativeEvent.layout.height;
+    },
+  };
+}

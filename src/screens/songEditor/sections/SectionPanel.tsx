@@ -1,0 +1,89 @@
+import { memo, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { MissingBeatsNotice } from './MissingBeatsNotice';
+import { MutedCardsNotice } from './MutedCardsNotice';
+import { SectionHeader } from './SectionHeader';
+import { SectionMenu } from './SectionMenu';
+import type { Section } from '../../../types/song';
+import { SectionSuggestions } from '../assist/SectionSuggestions';
+import { CardGrid } from '../cards/CardGrid';
+import { CardPagination } from '../cards/CardPagination';
+import { useCardPage } from '../cards/useCardPage';
+import { useCardScroll } from '../cards/useCardScroll';
+import { AddCardSheet } from '../cardSheet/AddCardSheet';
+import { LyricsRow } from '../lyrics/LyricsRow';
+import { BassRow } from '../rhythm/BassRow';
+import { DrumRow } from '../rhythm/DrumRow';
+import type { ViewportStore } from '../viewportStore';
+
+interface SectionPanelProps {
+  section: Section;
+  beatsPerBar: number;
+  columnCount: number;
+  viewportStore: ViewportStore;
+  onOpenCard: (cardId: string) => void;
+}
+
+export const SectionPanel = memo(function SectionPanel({
+  section,
+  beatsPerBar,
+  columnCount,
+  viewportStore,
+  onOpenCard,
+}: SectionPanelProps): ReactElement {
+  const page = useCardPage(section, viewportStore);
+  const { scrollRef, scrollViewProps, handleGridLayout } = useCardScroll({
+    sectionId: section.id,
+    page,
+    columnCount,
+    viewportStore,
+  });
+  const [openSheet, setOpenSheet] = useState<'addCard' | 'menu' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <View
+      testID={`section-panel-${section.label}`}
+      className="flex-1 overflow-hidden rounded-card border border-border bg-surface"
+    >
+      <SectionHeader
+        section={section}
+        beatsPerBar={beatsPerBar}
+        onAddCard={() => setOpenSheet('addCard')}
+        onOpenMenu={() => setOpenSheet('menu')}
+      />
+      {page.pageCount > 1 && <CardPagination page={page} />}
+      <Animated.ScrollView ref={scrollRef} {...scrollViewProps} directionalLockEnabled>
+        <View className="gap-3 px-4 pb-4 pt-0.5 tablet:gap-5">
+          {section.cards.length > 0 && (
+            <View onLayout={handleGridLayout}>
+              <CardGrid
+                section={section}
+                page={page}
+                columnCount={columnCount}
+                scrollRef={scrollRef}
+                onOpenCard={onOpenCard}
+              />
+            </View>
+          )}
+          <MutedCardsNotice cards={section.cards} />
+          <MissingBeatsNotice section={section} beatsPerBar={beatsPerBar} />
+          <SectionSuggestions section={section} />
+          <DrumRow section={section} />
+          <BassRow section={section} />
+          <LyricsRow section={section} />
+        </View>
+      </Animated.ScrollView>
+      {openSheet === 'addCard' && <AddCardSheet sectionId={section.id} onClose={closeSheet} />}
+      {openSheet === 'menu' && (
+        <SectionMenu
+          section={section}
+          onSelectSection={viewportStore.getState().selectSection}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+});

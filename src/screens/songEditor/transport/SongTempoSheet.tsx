@@ -1,0 +1,28 @@
+import { type ReactElement, useId } from 'react';
+
+import { TempoSheet } from '../../../components/sound/TempoSheet';
+import { useSongEdit } from '../../../hooks/useSongEdit';
+import { setSongTempo } from '../../../music/songEdits';
+import { formatMeter } from '../../../music/timing';
+import type { Song } from '../../../types/song';
+
+interface SongTempoSheetProps {
+  song: Song;
+  onClose: () => void;
+}
+
+/** All changes made while the sheet is open form one undo step. */
+export function SongTempoSheet({ song, onClose }: SongTempoSheetProps): ReactElement {
+  const editSong = useSongEdit();
+  const undoGroupId = useId();
+  const eighthNoteHint = `In ${formatMeter(song)} the tempo counts eighth notes, ${song.timeSigNum} to a bar.`;
+
+  return (
+    <TempoSheet
+      tempo={song.tempo}
+      hint={song.timeSigDen === 8 ? eighthNoteHint : undefined}
+      onChange={(tempo) => editSong((openSong) => setSongTempo(openSong, tempo), { undoGroupId })}
+      onClose={onClose}
+    />
+  );
+}
