@@ -5,12 +5,22 @@ import {
   type Offer,
 } from '../src/services/billing/billing';
 import type { KeyValueStorage } from '../src/services/keyValueStorage';
-import type { Entitlement, EntitlementSource } from '../src/types/entitlement';
+import {
+  type Entitlement,
+  type EntitlementSource,
+  TRIAL_DAY_COUNT,
+} from '../src/types/entitlement';
+import { MS_PER_DAY } from '../src/utils/time';
 
 export const FAKE_PURCHASE_STORAGE_KEY = 'fakeBillingPurchase';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-const PERIOD_DAYS = { trial: 7, monthly: 30, annual: 365, lifetime: null, none: null };
+const PERIOD_DAYS = {
+  trial: TRIAL_DAY_COUNT,
+  monthly: 30,
+  annual: 365,
+  lifetime: null,
+  none: null,
+};
 const OFFERS: Offer[] = [
   { planId: 'monthly', displayPrice: '$4.99', isTrialEligible: false },
   { planId: 'annual', displayPrice: '$29.99', isTrialEligible: true },

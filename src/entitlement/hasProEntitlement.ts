@@ -1,6 +1,6 @@
 import type { Entitlement } from '../types/entitlement';
+import { MS_PER_DAY } from '../utils/time';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const GRACE_PERIOD_MS = 7 * MS_PER_DAY;
 
 /**

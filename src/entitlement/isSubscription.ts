@@ -1,5 +1,7 @@
-import type { EntitlementSource } from '../types/entitlement';
+import type { Entitlement, EntitlementSource } from '../types/entitlement';
 
-export function isSubscription(source: EntitlementSource): boolean {
-  return source === 'trial' || source === 'monthly' || source === 'annual';
+const SUBSCRIPTION_SOURCES: readonly EntitlementSource[] = ['trial', 'monthly', 'annual'];
+
+export function isSubscription(entitlement: Entitlement | null): boolean {
+  return entitlement !== null && SUBSCRIPTION_SOURCES.includes(entitlement.source);
 }

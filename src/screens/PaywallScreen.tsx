@@ -2,41 +2,70 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PaywallLayout } from './paywall/PaywallLayout';
 import { PlanPicker } from './paywall/PlanPicker';
+import { ProOverview } from './paywall/ProOverview';
+import { PurchaseTerms } from './paywall/PurchaseTerms';
 import { usePaywallCompletion } from './paywall/usePaywallCompletion';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useBillingActions } from '../hooks/useBillingActions';
 import type { BillingMessage } from '../services/billing/billingMessages';
+import type { PlanId } from '../types/entitlement';
 import type { RootStackParamList } from '../types/routes';
 
-export function PaywallScreen({
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
+type PaywallScreenProps = NativeStackScreenProps<RootStackParamList, 'Paywall'>;
+
+export function PaywallScreen({ navigation, route }: PaywallScreenProps): ReactElement {
   const [message, setMessage] = useState<BillingMessage | null>(null);
-  const { activeRequest, buyPlan, restorePurchases } = useBillingActions(setMessage);
-  const { isSubscriber } = usePaywallCompletion();
+  const { activeRequest, buyPlan, restorePurchases, manageSubscription } =
+    useBillingActions(setMessage);
+  const { isSubscriber, hasUpgradedToLifetime } = usePaywallCompletion();
+
+  function handleBuy(planId: PlanId): void {
+    setMessage(null);
+    void buyPlan(planId);
+  }
+
+  function handleRestore(): void {
+    setMessage(null);
+    void restorePurchases();
+  }
 
   return (
     <Screen>
-      <View className="flex-row items-center gap-3 px-4 py-2">
+      <View className="flex-row items-center gap-3 px-4 py-2 tablet:py-4">
         <IconButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
         <AppText role="heading" variant="item" className="flex-1">
           Chordlark Pro
         </AppText>
-        <Button label="Restore" isBusy={activeRequest === 'restore'} onPress={restorePurchases} />
+        <Button label="Restore" isBusy={activeRequest === 'restore'} onPress={handleRestore} />
       </View>
-      <View className="p-4">
-        <PlanPicker
-          isSubscriber={isSubscriber}
-          isStacked={false}
-          isBuying={activeRequest === 'buy'}
-          message={message}
-          onBuy={buyPlan}
+      <PaywallLayout
+        overview={<ProOverview feature={route.params.feature} isSubscriber={isSubscriber} />}
+        plans={
+          <PlanPicker
+            isSubscriber={isSubscriber}
+            isBuying={activeRequest === 'buy'}
+            message={message}
+            onBuy={handleBuy}
+          />
+        }
+        terms={<PurchaseTerms />}
+      />
+      {hasUpgradedToLifetime && (
+        <ConfirmDialog
+          title="Now cancel your subscription"
+          message="Lifetime is yours. The store keeps charging for your subscription until you cancel it."
+          confirmLabel="Manage subscription"
+          cancelLabel="Done"
+          onConfirm={manageSubscription}
+          onCancel={navigation.goBack}
         />
-      </View>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
+import { AboutSection } from './settings/AboutSection';
+import { BackupSection } from './settings/BackupSection';
+import { PlayingSection } from './settings/PlayingSection';
+import { ProSection } from './settings/ProSection';
+import { ThemeSection } from './settings/ThemeSection';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
 
@@ -7,6 +13,21 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader overline="Chordlark" title="Settings" />
+      <ScrollView>
+        <View className="gap-6 px-4 pb-6 pt-1 tablet:flex-row">
+          <View className="gap-6 tablet:flex-1">
+            <ProSection />
+            <PlayingSection />
+            <View className="gap-3">
+              <BackupSection />
+            </View>
+          </View>
+          <View className="gap-6 tablet:flex-1">
+            <ThemeSection />
+            <AboutSection />
+          </View>
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ export interface Entitlement {
   pro: boolean;
   source: EntitlementSource;
   expiresAt: string | null;
+  /** True when the store did not supply `expiresAt`. An estimate is never displayed. */
+  isExpiryEstimated?: boolean;
   checkedAt: string;
 }
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { BillingNotice } from './BillingNotice';
 import { PlanCard } from './PlanCard';
 import { describeRenewal, getBuyLabel } from './planText';
+import { useHasLargeText } from './useHasLargeText';
 import { useOffers } from './useOffers';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -17,7 +18,6 @@ import type { PlanId } from '../../types/entitlement';
 interface PlanPickerProps {
   /** A subscriber is offered Lifetime only, because Google Play would bill both subscriptions. */
   isSubscriber: boolean;
-  isStacked: boolean;
   isBuying: boolean;
   message: BillingMessage | null;
   onBuy: (planId: PlanId) => void;
@@ -25,12 +25,12 @@ interface PlanPickerProps {
 
 export function PlanPicker({
   isSubscriber,
-  isStacked,
   isBuying,
   message,
   onBuy,
 }: PlanPickerProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useHasLargeText();
   const { status, offers, reloadOffers } = useOffers();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('annual');
   const visibleOffers = offers.filter(({ planId }) => !isSubscriber || planId === 'lifetime');

@@ -21,8 +21,8 @@ export function usePaywallCompletion(): PaywallCompletion {
   const isFocused = useIsFocused();
   const { entitlementStore } = useStores();
   const isPro = useIsPro();
-  const source = useEntitlement((state) => state.entitlement?.source ?? 'none');
-  const [isSubscriber] = useState(isPro && isSubscription(source));
+  const entitlement = useEntitlement((state) => state.entitlement);
+  const [isSubscriber] = useState(isPro && isSubscription(entitlement));
   const isUnlocked = isPro && !isSubscriber;
 
   useEffect(
@@ -41,5 +41,8 @@ export function usePaywallCompletion(): PaywallCompletion {
     pendingAction?.();
   }, [isUnlocked, isFocused, navigation, entitlementStore]);
 
-  return { isSubscriber, hasUpgradedToLifetime: isSubscriber && source === 'lifetime' };
+  return {
+    isSubscriber,
+    hasUpgradedToLifetime: isSubscriber && entitlement?.source === 'lifetime',
+  };
 }

@@ -1,0 +1,34 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
+const COPYRIGHT_LINE_PATTERN = /^\s*Copyright (?!and )/;
+const TITLE_LINE_PATTERN = /^\W*(The )?(MIT|ISC|BSD)\b.{0,25}$/;
+
+export interface LicenseText {
+  copyrightLines: string[];
+  /** The terms without their title and copyright lines. Empty when the package has no file. */
+  paragraphs: string[];
+}
+
+/** Joins hard-wrapped lines, so that the text wraps at the screen's width. */
+export function splitParagraphs(text: string): string[] {
+  return text
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter((paragraph) => /\w/.test(paragraph));
+}
+
+export function readLicenseText(packageDirectory: string): LicenseText {
+  const fileName = readdirSync(packageDirectory).find((name) => LICENSE_FILE_PATTERN.test(name));
+  if (!fileName) return { copyrightLines: [], paragraphs: [] };
+  const lines = readFileSync(path.join(packageDirectory, fileName), 'utf8').split(/\r?\n/);
+  const copyrightLines = lines.filter((line) => COPYRIGHT_LINE_PATTERN.test(line));
+  const termLines = lines.filter(
+    (line) => !copyrightLines.includes(line) && !TITLE_LINE_PATTERN.test(line),
+  );
+  return {
+    copyrightLines: copyrightLines.map((line) => line.trim()),
+    paragraphs: splitParagraphs(termLines.join('\n')),
+  };
+}

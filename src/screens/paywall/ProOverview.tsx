@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ArrangementDrawing } from './ArrangementDrawing';
+import { getHeadline, listBenefits, type ProBenefit } from './proBenefits';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { useChordTint } from '../../hooks/useChordTint';
+import type { ProFeature } from '../../types/entitlement';
+
+const DRAWING_MIN_WINDOW_HEIGHT = 780;
+
+function BenefitRow({ benefit }: { benefit: ProBenefit }): ReactElement {
+  const { graphicColor, ...surfaceStyle } = useChordTint(benefit.color);
+
+  return (
+    <View accessible className="flex-row items-center gap-3 tablet:gap-4">
+      <View
+        className="h-9 w-9 items-center justify-center rounded-control border tablet:h-12 tablet:w-12"
+        style={surfaceStyle}
+      >
+        <Icon name={benefit.icon} color={graphicColor} />
+      </View>
+      <View className="flex-1">
+        <AppText variant="control">{benefit.title}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {benefit.description}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface ProOverviewProps {
+  feature: ProFeature | undefined;
+  isSubscriber: boolean;
+}
+
+export function ProOverview({ feature, isSubscriber }: ProOverviewProps): ReactElement {
+  const hasDrawing = useWindowDimensions().height >= DRAWING_MIN_WINDOW_HEIGHT;
+
+  return (
+    <View className="gap-4 tablet:gap-7">
+      {hasDrawing && <ArrangementDrawing />}
+      <View className="gap-1">
+        <AppText role="heading" variant="title">
+          {isSubscriber ? 'Keep Pro for good' : getHeadline(feature)}
+        </AppText>
+        <AppText tone="secondary">
+          One purchase covers the phones and tablets on your store account, with every update.
+        </AppText>
+      </View>
+      <View className="gap-2.5 tablet:gap-4">
+        {listBenefits(feature).map((benefit) => (
+          <BenefitRow key={benefit.title} benefit={benefit} />
+        ))}
+      </View>
+    </View>
+  );
+}
