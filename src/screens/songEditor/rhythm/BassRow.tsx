@@ -13,7 +13,7 @@ import { BASS_PATTERNS, type BassPattern, type Section } from '../../../types/so
 import { MutedNotice } from '../MutedNotice';
 import { useSongPreview } from '../useSongPreview';
 
-const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
+export const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
   root: 'Root',
   rootFifth: 'Root + fifth',
   walk: 'Walk',
