@@ -1,4 +1,3 @@
-import { getPitchClass } from '../../src/music/notes';
 import { predictTonic, rankNextChords } from '../../src/music/prediction/predictors';
 import {
   getRelativeTriad,
@@ -9,11 +8,17 @@ import {
 import type { TransitionModel } from '../../src/types/transitions';
 import { splitFoldsByArtist } from '../transitions/artistFolds';
 import { fitTransitionModel } from '../transitions/fitTransitionModel';
-import { type CorpusSong, readCorpusSongs } from '../transitions/progressionCorpus';
+import {
+  classifySections,
+  type CorpusSection,
+  type CorpusSong,
+  readCorpusSongs,
+} from '../transitions/progressionCorpus';
 
 const FOLD_COUNT = 5;
 const SUGGESTION_COUNT = 3;
 const OPENING_CHORD_COUNT = 8;
+const INTRO_LABEL_PATTERN = /intro|fadein/;
 
 /** Whether each predictor was correct on one test case. */
 interface Outcome {
@@ -25,6 +30,7 @@ interface SongOutcomes {
   /** One per chord after the first. */
   nextChords: Outcome[];
   tonic: Outcome;
+  tonicAfterIntro: Outcome;
 }
 
 interface Metric {
@@ -59,6 +65,13 @@ const METRICS: Metric[] = [
     minMarginPoints: 0,
     selectOutcomes: ({ tonic }) => [tonic],
   },
+  {
+    name: 'Tonic from the first eight chords after the intro',
+    baselineName: "first chord's root",
+    aimPercent: 85,
+    minMarginPoints: 0,
+    selectOutcomes: ({ tonicAfterIntro }) => [tonicAfterIntro],
+  },
 ];
 
 /** Returns the triads relative to the tonic, most frequent first. */
@@ -70,9 +83,21 @@ function fitFixedList(songs: readonly CorpusSong[]): TriadIndex[] {
   return [...TRIAD_INDEXES].sort((left, right) => counts[right] - counts[left]);
 }
 
+function evaluateTonic(
+  sections: readonly CorpusSection[],
+  tonic: number,
+  model: TransitionModel,
+): Outcome {
+  const progression = classifySections(sections).slice(0, OPENING_CHORD_COUNT);
+  return {
+    model: predictTonic(progression, model.tonic) === tonic,
+    baseline: progression[0].root === tonic,
+  };
+}
+
 /** Only the baseline is given the song's tonic. */
 function evaluateSong(
-  { progression, tonic }: CorpusSong,
+  { progression, tonic, sections }: CorpusSong,
   model: TransitionModel,
   fixedList: readonly TriadIndex[],
 ): SongOutcomes {
@@ -85,12 +110,11 @@ function evaluateSong(
       baseline: baselineRanking.slice(0, SUGGESTION_COUNT).includes(expectedChord),
     };
   });
+  const mainSections = sections.filter(({ label }) => !INTRO_LABEL_PATTERN.test(label));
   return {
     nextChords,
-    tonic: {
-      model: predictTonic(progression.slice(0, OPENING_CHORD_COUNT), model.tonic) === tonic,
-      baseline: getPitchClass(progression[0]) === tonic,
-    },
+    tonic: evaluateTonic(sections, tonic, model),
+    tonicAfterIntro: evaluateTonic(mainSections, mainSections[0].tonic, model),
   };
 }
 

@@ -1,39 +1,52 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Note } from 'tonal';
 import * as z from 'zod/mini';
 
-import { encodeProgression, type Triad, type TriadIndex } from '../../src/music/prediction/triads';
+import { type CorpusChord, parseHarteChord } from './harteChords';
+import {
+  type ClassifiedChord,
+  classifyProgression,
+} from '../../src/music/prediction/tonicFeatures';
+import { encodeProgression, type TriadIndex } from '../../src/music/prediction/triads';
 
 const CORPUS_FILE_PATH = 'progressions/billboard-train.jsonl';
-const MAJOR_SHORTHAND_PATTERN = /^(maj|7|9|11|13)/;
 
 const songSchema = z.object({
   artist: z.string(),
   tonic: z.number(),
-  sections: z.array(z.object({ chords: z.array(z.string()) })),
+  sections: z.array(
+    z.object({ label: z.string(), chords: z.array(z.string()), tonic: z.optional(z.number()) }),
+  ),
 });
+
+export interface CorpusSection {
+  label: string;
+  tonic: number;
+  chords: CorpusChord[];
+}
 
 export interface CorpusSong {
   artist: string;
+  /** The tonic of most of the song's chords. */
   tonic: number;
+  sections: CorpusSection[];
+  /** The song's major and minor chords. */
   progression: TriadIndex[];
 }
 
-/** Reduces a Harte symbol such as `Ab:min7/b3`. Returns null unless it is major or minor. */
-function parseTriad(symbol: string): Triad | null {
-  const [rootName, shorthand] = symbol.split(':');
-  const root = Note.chroma(rootName);
-  if (shorthand.startsWith('min')) return { root, quality: 'minor' };
-  return MAJOR_SHORTHAND_PATTERN.test(shorthand) ? { root, quality: 'major' } : null;
+function parseSong(line: string): CorpusSong {
+  const song = songSchema.parse(JSON.parse(line));
+  const sections = song.sections.map(({ label, chords, tonic = song.tonic }) => ({
+    label,
+    tonic,
+    chords: chords.map(parseHarteChord),
+  }));
+  const triads = sections.flatMap(({ chords }) => chords.flatMap(({ triad }) => triad ?? []));
+  return { ...song, sections, progression: encodeProgression(triads) };
 }
 
-function parseSong(line: string): CorpusSong {
-  const { artist, tonic, sections } = songSchema.parse(JSON.parse(line));
-  const triads = sections.flatMap(({ chords }) =>
-    chords.flatMap((symbol) => parseTriad(symbol) ?? []),
-  );
-  return { artist, tonic, progression: encodeProgression(triads) };
+export function classifySections(sections: readonly CorpusSection[]): ClassifiedChord[] {
+  return classifyProgression(sections.flatMap(({ chords }) => chords));
 }
 
 /** Omits songs without a major or minor chord. */

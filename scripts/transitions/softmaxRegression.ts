@@ -6,7 +6,6 @@ import {
 import type { WeightTables } from '../../src/types/transitions';
 import { listIndexes } from '../../src/utils/numbers';
 
-const LEARNING_RATE = 0.1;
 /** Damps the first AdaGrad steps, so that a rarely seen cell stays near zero. */
 const INITIAL_SQUARED_GRADIENT = 1;
 /** Skipping smaller updates shortens the fit. */
@@ -39,6 +38,7 @@ function updateWeights(
   example: TrainingExample,
   weights: WeightTables,
   squaredGradients: WeightTables,
+  learningRate: number,
 ): void {
   const featuresByCandidate = example.getFeaturesByCandidate();
   const likelihoods = featuresByCandidate.map((features) =>
@@ -55,7 +55,7 @@ function updateWeights(
       const squaredGradientRow = squaredGradients[table][row];
       squaredGradientRow[column] += gradient * gradient;
       weights[table][row][column] +=
-        (LEARNING_RATE * gradient) / Math.sqrt(squaredGradientRow[column]);
+        (learningRate * gradient) / Math.sqrt(squaredGradientRow[column]);
     }
   });
 }
@@ -64,12 +64,17 @@ function updateWeights(
 export function fitWeights(
   examples: readonly TrainingExample[],
   shapes: TableShapes,
-  epochCount: number,
+  { epochCount, learningRate }: { epochCount: number; learningRate: number },
 ): WeightTables {
   const weights = createTables(shapes, () => 0);
   const squaredGradients = createTables(shapes, () => INITIAL_SQUARED_GRADIENT);
   for (let step = 0; step < epochCount * examples.length; step += 1) {
-    updateWeights(examples[(step * EXAMPLE_STRIDE) % examples.length], weights, squaredGradients);
+    updateWeights(
+      examples[(step * EXAMPLE_STRIDE) % examples.length],
+      weights,
+      squaredGradients,
+      learningRate,
+    );
   }
   return createTables(shapes, (table, row, column) =>
     Number(weights[table][row][column].toFixed(WEIGHT_DECIMAL_COUNT)),

@@ -1,7 +1,8 @@
 import { getPitchClass, getPitchClassName } from './notes';
 import { getPitchClassSet, isPitchClassSubset, type PitchClassSet } from './pitchClassSets';
 import { predictTonic } from './prediction/predictors';
-import { encodeProgression, type Triad } from './prediction/triads';
+import { classifyProgression } from './prediction/tonicFeatures';
+import type { Triad } from './prediction/triads';
 import { getThirdQuality, getUsedPitchClasses, reduceToTriads } from './voicingTriads';
 import { TRANSITION_MODEL } from '../seed/chordTransitions';
 import type { Voicing } from '../types/voicing';
@@ -53,7 +54,7 @@ function detectScaleRoot(defaultScaleRoot: number, voicings: readonly Voicing[])
 export function detectKey(voicings: readonly Voicing[]): MusicalKey | null {
   if (voicings.length === 0) return null;
   const triads = reduceToTriads(voicings);
-  const tonic = predictTonic(encodeProgression(triads), TRANSITION_MODEL.tonic);
+  const tonic = predictTonic(classifyProgression(voicings), TRANSITION_MODEL.tonic);
   const mode = detectMode(tonic, triads, getUsedPitchClasses(voicings));
   const defaultScaleRoot = mode === 'major' ? tonic : tonic + RELATIVE_MAJOR_SEMITONES;
   return { tonic, mode, scaleRoot: detectScaleRoot(defaultScaleRoot, voicings) };

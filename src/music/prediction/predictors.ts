@@ -1,6 +1,6 @@
 import { rankCandidates } from './linearModel';
 import { getNextChordFeatures } from './nextChordFeatures';
-import { getTonicFeatures } from './tonicFeatures';
+import { type ClassifiedChord, getTonicFeatures } from './tonicFeatures';
 import type { TriadIndex } from './triads';
 import type { WeightTables } from '../../types/transitions';
 
@@ -16,6 +16,9 @@ export function rankNextChords(
 }
 
 /** Returns the pitch class of the most probable tonic of the non-empty `progression`. */
-export function predictTonic(progression: readonly TriadIndex[], weights: WeightTables): number {
+export function predictTonic(
+  progression: readonly ClassifiedChord[],
+  weights: WeightTables,
+): number {
   return rankCandidates(getTonicFeatures(progression), weights)[0];
 }

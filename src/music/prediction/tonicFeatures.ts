@@ -1,58 +1,122 @@
 import { createFeature, type Feature, type TableShapes } from './linearModel';
-import { getRelativeTriad, TRIAD_COUNT, type TriadIndex } from './triads';
+import type { Voicing } from '../../types/voicing';
+import { memoize } from '../../utils/memoize';
 import { getPitchClass, PITCH_CLASSES, SEMITONES_PER_OCTAVE } from '../notes';
+import { getPitchClassSet, isPitchClassSubset } from '../pitchClassSets';
 
 /** Beyond this length, the first chord counts for less as the progression grows. */
 const FIRST_CHORD_DECAY_LENGTH = 8;
 /** Balances the frequency features against the first-chord features during fitting. */
 const FREQUENCY_SCALE = 2;
 
+// Semitones above the root. A chord has the first type whose intervals it contains.
+/** Major, diminished, minor and no third. */
+const TRIAD_TYPES = [[4], [3, 6], [3], []].map(getPitchClassSet);
+/** Minor seventh, major seventh and no seventh. */
+const SEVENTH_TYPES = [[10], [11], []].map(getPitchClassSet);
+
 /**
- * Every chord is relative to the candidate tonic. A change to the tables or their features
+ * A column is an interval above the candidate tonic. A change to the tables or their features
  * requires `npm run generate:transitions`.
  */
 export const TONIC_TABLE_SHAPES = {
   firstRoot: [1, SEMITONES_PER_OCTAVE],
-  firstChord: [1, TRIAD_COUNT],
-  chord: [1, TRIAD_COUNT],
-  transition: [TRIAD_COUNT, TRIAD_COUNT],
+  firstTriad: [TRIAD_TYPES.length, SEMITONES_PER_OCTAVE],
+  triad: [TRIAD_TYPES.length, SEMITONES_PER_OCTAVE],
+  seventh: [TRIAD_TYPES.length * SEVENTH_TYPES.length, SEMITONES_PER_OCTAVE],
+  bass: [1, SEMITONES_PER_OCTAVE],
+  note: [1, SEMITONES_PER_OCTAVE],
+  rootChange: [SEMITONES_PER_OCTAVE, SEMITONES_PER_OCTAVE],
+  triadChange: [TRIAD_TYPES.length ** 2 * SEMITONES_PER_OCTAVE, SEMITONES_PER_OCTAVE],
 } satisfies TableShapes;
 
-type TonicFeature = Feature<keyof typeof TONIC_TABLE_SHAPES>;
+/** A feature whose column is still an absolute pitch class. */
+type Observation = Feature<keyof typeof TONIC_TABLE_SHAPES>;
+
+export interface ClassifiedChord {
+  root: number;
+  /** The bass comes first. */
+  pitchClasses: number[];
+  triadType: number;
+  seventhType: number;
+}
+
+function classifyChord({ root, notes }: Pick<Voicing, 'root' | 'notes'>): ClassifiedChord {
+  const intervals = getPitchClassSet(notes.map((note) => note - root));
+  return {
+    root,
+    pitchClasses: Array.from(new Set(notes.map(getPitchClass))),
+    triadType: TRIAD_TYPES.findIndex((type) => isPitchClassSubset(type, intervals)),
+    seventhType: SEVENTH_TYPES.findIndex((type) => isPitchClassSubset(type, intervals)),
+  };
+}
+
+/** Collapses neighbours with the same root and triad type, because the model counts changes. */
+export function classifyProgression(
+  chords: readonly Pick<Voicing, 'root' | 'notes'>[],
+): ClassifiedChord[] {
+  return chords.map(memoize(classifyChord)).filter(({ root, triadType }, index, progression) => {
+    const previousChord = progression[index - 1];
+    return index === 0 || root !== previousChord.root || triadType !== previousChord.triadType;
+  });
+}
+
+function observeChord({
+  root,
+  pitchClasses,
+  triadType,
+  seventhType,
+}: ClassifiedChord): Observation[] {
+  return [
+    createFeature('triad', triadType, root),
+    createFeature('seventh', triadType * SEVENTH_TYPES.length + seventhType, root),
+    createFeature('bass', 0, pitchClasses[0]),
+    ...pitchClasses.map((pitchClass) => createFeature('note', 0, pitchClass)),
+  ];
+}
+
+function observeChange(source: ClassifiedChord, target: ClassifiedChord): Observation[] {
+  const interval = getPitchClass(target.root - source.root);
+  const typePairIndex = source.triadType * TRIAD_TYPES.length + target.triadType;
+  return [
+    createFeature('rootChange', interval, source.root),
+    createFeature('triadChange', typePairIndex * SEMITONES_PER_OCTAVE + interval, source.root),
+  ];
+}
 
 /** The square root keeps a long two-chord vamp from outweighing every other chord. */
-function getFrequencyValues(
-  items: readonly number[],
-  chordCount: number,
-): { item: number; value: number }[] {
-  const counts = new Map<number, number>();
-  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
-  return Array.from(counts, ([item, count]) => ({
-    item,
-    value: FREQUENCY_SCALE * Math.sqrt(count / chordCount),
-  }));
+function mergeByFrequency(observations: readonly Observation[], chordCount: number): Observation[] {
+  const totalsByCell = new Map<string, Observation>();
+  for (const { table, row, column } of observations) {
+    const cellKey = `${table}${row * SEMITONES_PER_OCTAVE + column}`;
+    const count = (totalsByCell.get(cellKey)?.value ?? 0) + 1;
+    totalsByCell.set(cellKey, createFeature(table, row, column, count));
+  }
+  return Array.from(totalsByCell.values(), ({ table, row, column, value: count }) =>
+    createFeature(table, row, column, FREQUENCY_SCALE * Math.sqrt(count / chordCount)),
+  );
 }
 
 /** Returns the features of each pitch class as the tonic of the non-empty `progression`. */
-export function getTonicFeatures(progression: readonly TriadIndex[]): Feature[][] {
-  const [firstChord] = progression;
+export function getTonicFeatures(progression: readonly ClassifiedChord[]): Feature[][] {
+  const [{ root: firstRoot, triadType: firstTriadType }, ...laterChords] = progression;
   const firstChordValue = Math.min(1, Math.sqrt(FIRST_CHORD_DECAY_LENGTH / progression.length));
-  const transitions = progression
-    .slice(1)
-    .map((chord, index) => progression[index] * TRIAD_COUNT + chord);
-  const chordValues = getFrequencyValues(progression, progression.length);
-  const transitionValues = getFrequencyValues(transitions, progression.length);
+  const repeatedObservations = progression
+    .flatMap(memoize(observeChord))
+    .concat(
+      laterChords.flatMap((chord, previousIndex) =>
+        observeChange(progression[previousIndex], chord),
+      ),
+    );
+  const observations: Observation[] = [
+    createFeature('firstRoot', 0, firstRoot, firstChordValue),
+    createFeature('firstTriad', firstTriadType, firstRoot, firstChordValue),
+    ...mergeByFrequency(repeatedObservations, progression.length),
+  ];
 
-  return PITCH_CLASSES.map((tonic): TonicFeature[] => [
-    createFeature('firstRoot', 0, getPitchClass(firstChord - tonic), firstChordValue),
-    createFeature('firstChord', 0, getRelativeTriad(firstChord, tonic), firstChordValue),
-    ...chordValues.map(({ item: chord, value }) =>
-      createFeature('chord', 0, getRelativeTriad(chord, tonic), value),
+  return PITCH_CLASSES.map((tonic) =>
+    observations.map(({ table, row, column, value }) =>
+      createFeature(table, row, getPitchClass(column - tonic), value),
     ),
-    ...transitionValues.map(({ item: transition, value }) => {
-      const sourceChord = getRelativeTriad(Math.floor(transition / TRIAD_COUNT), tonic);
-      const targetChord = getRelativeTriad(transition % TRIAD_COUNT, tonic);
-      return createFeature('transition', sourceChord, targetChord, value);
-    }),
-  ]);
+  );
 }
