@@ -1,4 +1,5 @@
-import { formatHexColor } from './color';
+import { blendColors, formatHexColor } from './color';
+import type { ThemePreset } from './themes';
 import { listIndexes } from '../utils/numbers';
 
 const SATURATION = 0.8;
@@ -21,4 +22,21 @@ export const ON_CHORD_COLOR = '#000000';
 
 export function getChordColor(root: number): string {
   return CHORD_COLORS[(root * 7) % 12];
+}
+
+export interface ChordTint {
+  backgroundColor: string;
+  borderColor: string;
+  /** For icons and drawings on `backgroundColor`. Text uses the theme's text colours. */
+  graphicColor: string;
+}
+
+/** Derives the muted surface of a card, chip or button from a chord colour. */
+export function getChordTint(chordColor: string, { colors, isDark }: ThemePreset): ChordTint {
+  const graphicColor = isDark ? chordColor : blendColors(chordColor, colors.primary, 0.55);
+  return {
+    backgroundColor: blendColors(chordColor, colors.surface, isDark ? 0.13 : 0.2),
+    borderColor: blendColors(graphicColor, colors.surface, 0.45),
+    graphicColor,
+  };
 }
