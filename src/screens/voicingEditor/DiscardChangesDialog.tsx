@@ -14,7 +14,7 @@ export function DiscardChangesDialog({
   return (
     <ConfirmDialog
       title="Discard your changes?"
-      message="The notes you changed aren't saved yet."
+      message="This chord has changes that aren't saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

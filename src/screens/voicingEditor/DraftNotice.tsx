@@ -18,7 +18,7 @@ export function DraftNotice({ draft, source }: DraftNoticeProps): ReactElement |
   const analysis = analyzeDraft(draft);
 
   if (analysis && isVoicingLocked(analysis, isPro)) {
-    return <Notice icon="lock" message="Only simple major and minor chords save free." />;
+    return <Notice icon="lock" message="Plain major and minor are free. Others need Pro." />;
   }
   if (!duplicate) return null;
 

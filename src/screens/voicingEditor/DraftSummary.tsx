@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
@@ -19,10 +19,15 @@ interface DraftSummaryProps {
   onPlay: () => void;
 }
 
-function describeOrigin(draft: VoicingDraft, source: Voicing | undefined): string {
+function describeOrigin(draft: VoicingDraft, source: Voicing | undefined): ReactNode {
   if (!source) return 'New chord';
-  if (hasEditedNotes(draft, source)) return 'Edited';
-  return source.isFactory ? 'From the library' : 'Your chord';
+  if (!hasEditedNotes(draft, source)) return source.isFactory ? 'From the library' : 'Your chord';
+  // In upper case, Cm7 would read as CM7, which is another chord.
+  return (
+    <>
+      Edited from <Text className="normal-case">{source.name}</Text>
+    </>
+  );
 }
 
 /** The detected name and mood. Its height is constant, so the piano stays still between taps. */
@@ -36,7 +41,7 @@ export function DraftSummary({ draft, source, color, onPlay }: DraftSummaryProps
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <AppText variant="label" tone="secondary">
+        <AppText variant="label" tone="secondary" numberOfLines={1}>
           {describeOrigin(draft, source)}
         </AppText>
         <View className="min-h-[56px] justify-center tablet:min-h-[72px]">

@@ -14,13 +14,13 @@ export function EditorFooter(saveProps: SaveButtonsProps): ReactElement {
   const isSavedCustom = storedVoicing !== undefined && !storedVoicing.isFactory;
 
   return (
-    <View className="gap-2 border-t border-border px-4 py-2.5 tablet:py-4">
+    <View className="gap-2 border-t border-border px-4 py-2.5 landscape:flex-row landscape:flex-wrap landscape:items-center">
       {isSavedCustom ? (
         <Notice icon="check-circle" message="Saved in Chord Factory, under My Chords." />
       ) : (
         <DraftNotice draft={draft} source={source} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-2 landscape:min-w-[300px] landscape:flex-1">
         {!isSavedCustom && <SaveButtons {...saveProps} />}
         {storedVoicing && <AddVoicingButton voicing={storedVoicing} />}
       </View>

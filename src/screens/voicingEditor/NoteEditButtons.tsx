@@ -10,7 +10,7 @@ interface NoteEditButtonsProps {
   onChange: (notes: readonly number[]) => void;
 }
 
-const PAIR_CLASS_NAME = 'flex-row gap-2';
+const PAIR_CLASS_NAME = 'flex-row gap-2 landscape:flex-1 landscape:flex-col-reverse';
 
 export function NoteEditButtons({ notes, onChange }: NoteEditButtonsProps): ReactElement {
   /** A null `editedNotes` is out of range, which disables the button. */
@@ -21,13 +21,13 @@ export function NoteEditButtons({ notes, onChange }: NoteEditButtonsProps): Reac
         icon={icon}
         isDisabled={editedNotes === null}
         onPress={() => editedNotes && onChange(editedNotes)}
-        className="flex-1"
+        className="portrait:flex-1"
       />
     );
   }
 
   return (
-    <View className="mb-1 gap-2">
+    <View className="mb-1 gap-2 landscape:flex-row">
       <View className={PAIR_CLASS_NAME}>
         {renderButton('Invert down', 'arrow-left-bottom', invertNotes(notes, 'down'))}
         {renderButton('Invert up', 'arrow-right-top', invertNotes(notes, 'up'))}

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { DraftSummary } from './DraftSummary';
 import { EditorFooter } from './EditorFooter';
+import { EditorFrame } from './EditorFrame';
 import { EditorHeader } from './EditorHeader';
 import { NoteChips } from './NoteChips';
 import { NoteEditButtons } from './NoteEditButtons';
@@ -60,7 +61,7 @@ export function VoicingEditor({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="w-full max-w-[1040px] flex-1 self-center">
+    <EditorFrame>
       <EditorHeader
         source={source}
         hasBackButton={hasBackButton}
@@ -73,7 +74,7 @@ export function VoicingEditor({
         onLayout={handleResize}
         onContentSizeChange={handleResize}
       >
-        <View className="gap-2 px-4 pb-3 tablet:gap-4">
+        <View className="gap-2 px-4 pb-3 tablet:gap-6 landscape:gap-2">
           <DraftSummary draft={draft} source={source} color={color} onPlay={playDraft} />
           <PianoStrip
             notes={draft.notes}
@@ -104,6 +105,6 @@ export function VoicingEditor({
         onInvalidName={scrollToName}
         onSaved={handleSaved}
       />
-    </KeyboardAvoidingView>
+    </EditorFrame>
   );
 }

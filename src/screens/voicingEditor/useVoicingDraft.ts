@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { playVoicing } from '../../components/voicing/voicingPreview';
 import { useStores, useVoicings } from '../../hooks/useStores';
 import {
   createDraft,
@@ -8,10 +9,7 @@ import {
   undoDraftEdit,
   type VoicingDraft,
 } from '../../music/voicingDraft';
-import { DEFAULT_STRUM_FEEL_ID, getStrumFeel } from '../../seed/factoryPresets';
 import type { Voicing } from '../../types/voicing';
-
-const PREVIEW_ID = 'voicingDraft';
 
 interface VoicingDraftControls {
   draft: VoicingDraft;
@@ -42,11 +40,8 @@ export function useVoicingDraft(initialVoicingId?: string): VoicingDraftControls
   );
 
   function playNotes(notes: readonly number[]): void {
-    playback.previews.playChord(PREVIEW_ID, {
-      notes,
-      strumFeel: getStrumFeel(DEFAULT_STRUM_FEEL_ID),
-      instrument: settingsStore.getState().jamInstrument,
-    });
+    const { jamInstrument } = settingsStore.getState();
+    playVoicing(playback.previews, { id: 'draft', notes }, jamInstrument);
   }
 
   function applyNoteEdit(editedDraft: VoicingDraft): void {

@@ -1,9 +1,9 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 import { PianoKey } from './PianoKey';
@@ -33,8 +33,11 @@ export function PianoStrip({
 }: PianoStripProps): ReactElement {
   const windowSize = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffsetPt = useScrollOffset(scrollViewRef);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const scrollOffsetPt = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => {
+    scrollOffsetPt.set(event.contentOffset.x);
+  });
   const [widthPt, setWidthPt] = useState(windowSize.width);
 
   const visibleKeyCount = getVisibleKeyCount(widthPt);
@@ -74,6 +77,7 @@ export function PianoStrip({
           bounces={false}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          onScroll={handleScroll}
           onContentSizeChange={handleContentSizeChange}
         >
           <View style={{ width: WHITE_KEY_COUNT * keyWidthPt, height: keyHeightPt }}>
