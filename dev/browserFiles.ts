@@ -14,13 +14,10 @@ export const browserFileService: FileService = {
     URL.revokeObjectURL(link.href);
   },
 
-  async pickFile() {
+  async pickFile(assertByteCount) {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
     if (!file) return null;
-    return {
-      name: file.name,
-      byteCount: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    };
+    assertByteCount(file.size);
+    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 };

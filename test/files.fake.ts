@@ -15,10 +15,10 @@ export function createFakeFileService() {
       });
     },
 
-    async pickFile() {
+    async pickFile(assertByteCount) {
       if (fileService.nextPickedFile === null) return null;
-      const { name, bytes } = fileService.nextPickedFile;
-      return { name, byteCount: bytes.length, readBytes: async () => bytes };
+      assertByteCount(fileService.nextPickedFile.bytes.length);
+      return fileService.nextPickedFile;
     },
   };
   return fileService;

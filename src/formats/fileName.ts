@@ -1,3 +1,5 @@
+import { toStorableText } from '../utils/storableText';
+
 const UNSAFE_CHARACTER_PATTERN = /^\.|[\\/:*?"<>|\u0000-\u001f\u007f-\u009f]/g;
 /** The limit of iOS and Android file systems, in UTF-8. */
 const MAX_FILE_NAME_BYTE_COUNT = 255;
@@ -6,9 +8,10 @@ const MAX_FILE_NAME_BYTE_COUNT = 255;
 export function getSafeFileName(baseName: string, extension: string): string {
   const encoder = new TextEncoder();
   const suffix = `.${extension}`;
+  const fullBaseName = toStorableText(baseName.trim().replace(UNSAFE_CHARACTER_PATTERN, '_'));
   let safeBaseName = '';
   let byteCount = encoder.encode(suffix).length;
-  for (const codePoint of baseName.trim().replace(UNSAFE_CHARACTER_PATTERN, '_')) {
+  for (const codePoint of fullBaseName) {
     byteCount += encoder.encode(codePoint).length;
     if (byteCount > MAX_FILE_NAME_BYTE_COUNT) break;
     safeBaseName += codePoint;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ShareRow } from './ShareRow';
 import type { ExportFeature } from './useSongExport';
 import { isFeatureLocked } from '../../entitlement/locks';
 import { useProGate } from '../../hooks/useProGate';
 import { useIsPro } from '../../hooks/useStores';
-import { ActionRow } from '../ActionRow';
+import type { ShareAnchor } from '../../services/files/files';
 import type { IconName } from '../Icon';
 
 interface ExportRowProps {
@@ -14,7 +15,7 @@ interface ExportRowProps {
   icon: IconName;
   isDisabled?: boolean;
   activeFeature: ExportFeature | null;
-  onExport: (feature: ExportFeature) => void;
+  onExport: (feature: ExportFeature, anchor?: ShareAnchor) => void;
 }
 
 export function ExportRow({
@@ -27,15 +28,14 @@ export function ExportRow({
   const runWhenUnlocked = useProGate();
   const isLocked = isFeatureLocked(feature, useIsPro());
 
-  function handlePress(): void {
-    if (feature === 'chordSheetExport') onExport(feature);
-    else runWhenUnlocked(feature, isLocked, () => onExport(feature));
+  function handlePress(anchor?: ShareAnchor): void {
+    if (feature === 'chordSheetExport') onExport(feature, anchor);
+    else runWhenUnlocked(feature, isLocked, () => onExport(feature, anchor));
   }
 
   return (
-    <ActionRow
+    <ShareRow
       {...contentProps}
-      trailingIcon="export-variant"
       isLocked={isLocked}
       isBusy={activeFeature === feature}
       isDisabled={isDisabled || activeFeature !== null}

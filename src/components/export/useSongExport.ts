@@ -4,7 +4,7 @@ import { createAudioExport, createChordSheetExport, createMidiExport } from './e
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useVoicings } from '../../hooks/useStores';
-import type { SharedFile } from '../../services/files/files';
+import type { ShareAnchor, SharedFile } from '../../services/files/files';
 import type { Song } from '../../types/song';
 
 export type ExportFeature = 'midiExport' | 'audioExport' | 'chordSheetExport';
@@ -14,7 +14,7 @@ const PROGRESS_STEP_COUNT = 50;
 
 interface SongExport {
   /** Writes the file and opens the share sheet. Ignored while another export is active. */
-  startExport: (feature: ExportFeature) => void;
+  startExport: (feature: ExportFeature, anchor?: ShareAnchor) => void;
   cancelExport: () => void;
   activeFeature: ExportFeature | null;
   /** The rendered fraction of the active audio export, 0-1. */
@@ -50,22 +50,22 @@ export function useSongExport(song: Song): SongExport {
     }
   }
 
-  async function shareExport(feature: ExportFeature): Promise<void> {
+  async function shareExport(feature: ExportFeature, anchor?: ShareAnchor): Promise<void> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setLatestFeature(feature);
     setAudioProgress(0);
     await audio.clock.yieldToUi();
     try {
-      await files.shareFile(createExport(feature, signal));
+      await files.shareFile(createExport(feature, signal), anchor);
     } catch (error) {
       if (!signal.aborted) throw error;
     }
   }
 
   return {
-    startExport: (feature) =>
-      void runAction("Couldn't export the song", () => shareExport(feature)),
+    startExport: (feature, anchor) =>
+      void runAction("Couldn't export the song", () => shareExport(feature, anchor)),
     cancelExport: () => abortControllerRef.current?.abort(),
     activeFeature: isPending ? latestFeature : null,
     audioProgress,

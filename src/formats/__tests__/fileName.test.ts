@@ -13,6 +13,10 @@ describe('getSafeFileName', () => {
     expect(getSafeFileName('Café 夜 🎹', 'wav')).toBe('Café 夜 🎹.wav');
   });
 
+  it('replaces a lone surrogate, which a URI cannot encode', () => {
+    expect(getSafeFileName('a\uD83C', 'mid')).toBe('a\uFFFD.mid');
+  });
+
   it('shortens to 255 bytes between code points', () => {
     expect(getSafeFileName('🎹'.repeat(70), 'mid')).toBe(`${'🎹'.repeat(62)}.mid`);
   });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { BackupSummarySheet } from './BackupSummarySheet';
 import { ActionRow } from '../../components/ActionRow';
+import { ShareRow } from '../../components/export/ShareRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { assertBackupSize, getBackupFileName } from '../../formats/backup/backupFormat';
@@ -9,6 +10,7 @@ import type { RestoreSummary } from '../../formats/backup/planRestore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import type { ShareAnchor, SharedFile } from '../../services/files/files';
 import { reportImportError } from '../../services/files/reportImportError';
 
 export function BackupSection(): ReactElement {
@@ -18,35 +20,32 @@ export function BackupSection(): ReactElement {
   const { runAction: runRestore, isPending: isRestoring } = useAsyncAction();
   const [summary, setSummary] = useState<RestoreSummary | null>(null);
 
-  async function shareBackup(): Promise<void> {
-    const bytes = await backupActions.createBackup();
-    await files.shareFile({
+  async function shareBackup(anchor?: ShareAnchor): Promise<void> {
+    const file: SharedFile = {
       name: getBackupFileName(new Date()),
       mimeType: 'application/json',
-      writeContent: (writeChunk) => writeChunk(bytes),
-    });
+      writeContent: async (writeChunk) => writeChunk(await backupActions.createBackup()),
+    };
+    await files.shareFile(file, anchor);
   }
 
   async function restorePickedFile(): Promise<void> {
-    const file = await files.pickFile();
-    if (!file) return;
-    assertBackupSize(file.byteCount);
-    setSummary(await backupActions.restoreBackup(await file.readBytes()));
+    const file = await files.pickFile(assertBackupSize);
+    if (file) setSummary(await backupActions.restoreBackup(file.bytes));
   }
 
   return (
     <>
       <SectionLabel label="Backup" />
       <RowGroup>
-        <ActionRow
+        <ShareRow
           title="Back up"
           description="Save your songs, chords and pads in one file, to keep or move to another device."
           icon="archive-arrow-up-outline"
-          trailingIcon="export-variant"
           isBusy={isBackingUp}
           isDisabled={isRestoring}
-          onPress={() =>
-            runBackup("Couldn't back up", () => shareBackup().catch(reportImportError))
+          onPress={(anchor) =>
+            runBackup("Couldn't back up", () => shareBackup(anchor).catch(reportImportError))
           }
         />
         <ActionRow

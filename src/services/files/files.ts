@@ -6,15 +6,28 @@ export interface SharedFile {
   writeContent: (writeChunk: (chunk: Uint8Array) => void) => void | Promise<void>;
 }
 
+/** The rectangle, in window coordinates, at which an iPad's share popover points. */
+export interface ShareAnchor {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 export interface PickedFile {
   name: string;
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
+  bytes: Uint8Array;
 }
 
 export interface FileService {
-  /** Writes the file and opens the system share sheet. Also resolves when the user cancels. */
-  shareFile(file: SharedFile): Promise<void>;
-  /** Resolves with null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /**
+   * Writes the file and opens the system share sheet. Also resolves when the user cancels.
+   * Rejects, and shares nothing, when `file.writeContent` fails.
+   */
+  shareFile(file: SharedFile, anchor?: ShareAnchor): Promise<void>;
+  /**
+   * Resolves with null when the user cancels. `assertByteCount` is called before the file is read,
+   * and throws to refuse it.
+   */
+  pickFile(assertByteCount: (byteCount: number) => void): Promise<PickedFile | null>;
 }
