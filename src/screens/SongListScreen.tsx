@@ -10,6 +10,9 @@ import { useSongList, useStores } from '../hooks/useStores';
 import { getNewSongName } from '../music/newSongName';
 import type { SongSummary } from '../types/song';
 import { formatCount } from '../utils/text';
+import { ImportButton } from './songList/import/ImportButton';
+import { ImportStepView } from './songList/import/ImportStepView';
+import { useFileImport } from './songList/import/useFileImport';
 import { SearchableSongList } from './songList/SearchableSongList';
 import { SongActions } from './songList/SongActions';
 
@@ -17,6 +20,7 @@ export function SongListScreen(): ReactElement {
   const { songListStore } = useStores();
   const songCount = useSongList((state) => state.summaries.length);
   const openSong = useOpenSong();
+  const fileImport = useFileImport();
   const { runAction } = useAsyncAction();
   const [menuSummary, setMenuSummary] = useState<SongSummary | null>(null);
 
@@ -28,33 +32,34 @@ export function SongListScreen(): ReactElement {
     });
   }
 
+  const hasSongs = songCount > 0;
+  const newSongButton = (
+    <Button label="New song" icon="plus" variant="primary" onPress={openNewSong} />
+  );
+  const importButton = <ImportButton fileImport={fileImport} />;
+
   return (
     <Screen>
-      {songCount === 0 ? (
-        <>
-          <TabHeader overline="Chordlark" title="Songs" />
-          <EmptyState
-            icon="playlist-music"
-            title="No songs yet"
-            message="Line up a few chords, add drums and bass, and hear it play."
-          >
-            <Button label="New song" icon="plus" variant="primary" onPress={openNewSong} />
-          </EmptyState>
-        </>
+      <TabHeader overline={hasSongs ? formatCount(songCount, 'song') : 'Chordlark'} title="Songs">
+        {hasSongs && newSongButton}
+      </TabHeader>
+      {hasSongs ? (
+        <SearchableSongList
+          searchTrailing={importButton}
+          onOpenSong={openSong}
+          onOpenMenu={setMenuSummary}
+        />
       ) : (
-        <>
-          <TabHeader overline={formatCount(songCount, 'song')} title="Songs">
-            <Button
-              label="New"
-              accessibilityLabel="New song"
-              icon="plus"
-              variant="primary"
-              onPress={openNewSong}
-            />
-          </TabHeader>
-          <SearchableSongList onOpenSong={openSong} onOpenMenu={setMenuSummary} />
-        </>
+        <EmptyState
+          icon="playlist-music"
+          title="No songs yet"
+          message="Line up a few chords and hear them play, or import a MIDI file or chord preset."
+        >
+          {newSongButton}
+          {importButton}
+        </EmptyState>
       )}
+      <ImportStepView fileImport={fileImport} />
       {menuSummary && <SongActions summary={menuSummary} onClose={() => setMenuSummary(null)} />}
     </Screen>
   );

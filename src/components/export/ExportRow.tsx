@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { EXPORT_FORMATS, type ExportFeature } from './exportFormats';
 import { ShareRow } from './ShareRow';
-import type { ExportFeature } from './useSongExport';
 import { isFeatureLocked } from '../../entitlement/locks';
 import { useProGate } from '../../hooks/useProGate';
 import { useIsPro } from '../../hooks/useStores';
 import type { ShareAnchor } from '../../services/files/files';
-import type { IconName } from '../Icon';
 
 interface ExportRowProps {
   feature: ExportFeature;
-  title: string;
   description: string;
-  icon: IconName;
   isDisabled?: boolean;
   activeFeature: ExportFeature | null;
   onExport: (feature: ExportFeature, anchor?: ShareAnchor) => void;
@@ -20,10 +17,10 @@ interface ExportRowProps {
 
 export function ExportRow({
   feature,
+  description,
   isDisabled = false,
   activeFeature,
   onExport,
-  ...contentProps
 }: ExportRowProps): ReactElement {
   const runWhenUnlocked = useProGate();
   const isLocked = isFeatureLocked(feature, useIsPro());
@@ -35,7 +32,8 @@ export function ExportRow({
 
   return (
     <ShareRow
-      {...contentProps}
+      {...EXPORT_FORMATS[feature]}
+      description={description}
       isLocked={isLocked}
       isBusy={activeFeature === feature}
       isDisabled={isDisabled || activeFeature !== null}

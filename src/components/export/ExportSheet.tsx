@@ -75,23 +75,17 @@ export function ExportSheet({ song, onClose }: ExportSheetProps): ReactElement {
         <ExportRow
           {...rowProps}
           feature="midiExport"
-          icon="midi-port"
-          title="MIDI file"
           description="For a producer: chords, bass and drums on their own tracks, with the tempo and a marker for each section."
         />
         <ExportRow
           {...rowProps}
           feature="audioExport"
-          icon="waveform"
-          title="Audio file"
           isDisabled={isTooLongForAudio}
           description={`For listening: a WAV file of the song as it sounds here, up to ${MAX_AUDIO_DURATION_MINUTES} minutes long.`}
         />
         <ExportRow
           {...rowProps}
           feature="chordSheetExport"
-          icon="text-box-outline"
-          title="Chord sheet"
           description="For the band: chords and lyrics as plain text."
         />
       </RowGroup>

@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { createAudioExport, createChordSheetExport, createMidiExport } from './exportFiles';
+import type { ExportFeature } from './exportFormats';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useVoicings } from '../../hooks/useStores';
 import type { ShareAnchor, SharedFile } from '../../services/files/files';
 import type { Song } from '../../types/song';
-
-export type ExportFeature = 'midiExport' | 'audioExport' | 'chordSheetExport';
 
 /** Progress is rounded down to this many steps, which bounds the number of renders. */
 const PROGRESS_STEP_COUNT = 50;

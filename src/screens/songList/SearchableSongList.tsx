@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SongRow, type SongRowActions } from './SongRow';
@@ -17,7 +17,15 @@ const LIST_CONTENT_STYLE = { paddingHorizontal: 12, paddingBottom: 12 };
 /** FlashList would otherwise scroll to hide a row that is added or moved to the top. */
 const SCROLL_ANCHORING = { disabled: true };
 
-export function SearchableSongList(rowActions: SongRowActions): ReactElement {
+interface SearchableSongListProps extends SongRowActions {
+  /** Follows the search field on its row. */
+  searchTrailing: ReactNode;
+}
+
+export function SearchableSongList({
+  searchTrailing,
+  ...rowActions
+}: SearchableSongListProps): ReactElement {
   const summaries = useSongList((state) => state.summaries);
   const columnCount = useIsTablet() ? 2 : 1;
   const [query, setQuery] = useState('');
@@ -32,13 +40,16 @@ export function SearchableSongList(rowActions: SongRowActions): ReactElement {
 
   return (
     <>
-      <View className="px-4 pb-2">
-        <SearchField
-          accessibilityLabel="Search songs"
-          placeholder="Search songs"
-          query={query}
-          onChangeQuery={changeQuery}
-        />
+      <View className="flex-row gap-2 px-4 pb-2">
+        <View className="flex-1 justify-center">
+          <SearchField
+            accessibilityLabel="Search songs"
+            placeholder="Search songs"
+            query={query}
+            onChangeQuery={changeQuery}
+          />
+        </View>
+        {searchTrailing}
       </View>
       {matches.length === 0 ? (
         <EmptyState icon="magnify" title="No matching songs" message="Try part of the song's name.">
