@@ -1,0 +1,2 @@
+/** For the required handlers of controls in a clip, which receives no touches. */
+export function ignorePress(): void {}
