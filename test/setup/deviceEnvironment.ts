@@ -1,7 +1,10 @@
 import { format } from 'node:util';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Reanimated warns when an animated ref to a scroll view has no node handle.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 let consoleMessages = [];
 
