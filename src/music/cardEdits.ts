@@ -62,7 +62,7 @@ function filterCards(song: Song, predicate: (card: ChordCard) => boolean): Song 
   return mergeChanges(song, { sections });
 }
 
-export function getCardLocation(song: Song, cardId: string): CardLocation {
+function getCardLocation(song: Song, cardId: string): CardLocation {
   const location = findCardLocation(song, cardId);
   if (!location) throw new RangeError(`Unknown cardId "${cardId}" in song ${song.id}`);
   return location;

@@ -5,12 +5,15 @@ import type { Arrangement } from '../../types/arrangement';
 import type { Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
 
-/** Receives the state at the time of the call, which includes an edit or purchase just made. */
+/**
+ * Receives the state at the time of the call, which includes an edit or purchase just made.
+ * Returns null when there is nothing to play.
+ */
 export type ArrangePreview = (
   song: Song,
   voicingsById: VoicingsById,
   isPro: boolean,
-) => Arrangement;
+) => Arrangement | null;
 
 interface SongPreview {
   isPreviewPlaying: boolean;
@@ -43,7 +46,9 @@ export function useSongPreview(previewId: string): SongPreview {
     if (isSongPlaying()) playback.transport.stop();
     const { voicingsById } = voicingStore.getState();
     const { isPro } = entitlementStore.getState();
-    playback.previews.playArrangement(previewId, arrangePreview(song, voicingsById, isPro));
+    const arrangement = arrangePreview(song, voicingsById, isPro);
+    if (arrangement) playback.previews.playArrangement(previewId, arrangement);
+    else stopPreview();
   }
 
   function auditionEdit(arrangePreview: ArrangePreview): void {

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutRectangle, ScrollView } from 'react-native';
 
-import { OptionTile } from './OptionTile';
+import { OptionTile } from '../../../components/sound/OptionTile';
 import { StrumFeelDrawing } from '../../../components/sound/StrumFeelDrawing';
 import { isStrumFeelLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
@@ -51,6 +51,7 @@ export function StrumFeelPicker({
             isDisabled={isDisabled}
             renderDrawing={(props) => <StrumFeelDrawing strumFeel={strumFeel} {...props} />}
             onPress={() => runWhenUnlocked('strumFeel', isLocked, () => onSelect(strumFeel.id))}
+            className="min-w-[68px] tablet:min-w-24"
             onLayout={({ nativeEvent }) => {
               if (isSelected) scrollToTile(nativeEvent.layout);
             }}

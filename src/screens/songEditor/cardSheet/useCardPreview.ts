@@ -1,6 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import { getCardMuteReason } from '../../../entitlement/locks';
-import { getCardLocation } from '../../../music/cardEdits';
 import { arrangeCardAudition } from '../../../music/previews';
+import { findCardLocation } from '../../../music/songQueries';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 
 interface CardPreview {
@@ -9,15 +11,18 @@ interface CardPreview {
   auditionEdit: () => void;
 }
 
-/** Plays a card as it is at the time of the call. A muted card is silent. */
+/** Also auditions the card on mount. A rest or a muted card plays nothing. */
 export function useCardPreview(cardId: string): CardPreview {
   const { isPreviewPlaying, togglePreview, auditionEdit } = useSongPreview(`card:${cardId}`);
 
   const arrangeCard: ArrangePreview = (song, voicingsById, isPro) => {
-    const { card } = getCardLocation(song, cardId);
-    const voicingId = getCardMuteReason(card, voicingsById, isPro) ? null : card.voicingId;
-    return arrangeCardAudition(song, { ...card, voicingId }, voicingsById);
+    const card = findCardLocation(song, cardId)?.card;
+    if (!card?.voicingId || getCardMuteReason(card, voicingsById, isPro)) return null;
+    return arrangeCardAudition(song, card, voicingsById);
   };
+
+  const auditionOnMount = useEffectEvent(() => auditionEdit(arrangeCard));
+  useEffect(() => auditionOnMount(), []);
 
   return {
     isPreviewPlaying,

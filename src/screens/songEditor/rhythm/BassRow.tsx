@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { BassOptions } from './BassOptions';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { isFeatureLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
@@ -9,15 +9,11 @@ import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro } from '../../../hooks/useStores';
 import { arrangeBassPreview } from '../../../music/previews';
 import { updateSection } from '../../../music/sectionEdits';
-import { BASS_PATTERNS, type BassPattern, type Section } from '../../../types/song';
+import type { BassPattern, Section } from '../../../types/song';
 import { MutedNotice } from '../MutedNotice';
 import { useSongPreview } from '../useSongPreview';
 
-export const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
-  root: 'Root',
-  rootFifth: 'Root + fifth',
-  walk: 'Walk',
-};
+export { BASS_PATTERN_LABELS } from './BassOptions';
 
 export function BassRow({ section }: { section: Section }): ReactElement {
   const editSong = useSongEdit();
@@ -38,29 +34,19 @@ export function BassRow({ section }: { section: Section }): ReactElement {
     );
   }
 
+  function selectPattern(bassPattern: BassPattern | null): void {
+    if (bassPattern === null) disableBass();
+    else runWhenUnlocked('bass', isLocked, () => enableBass(bassPattern));
+  }
+
   return (
     <View className="gap-2">
       <SectionLabel label="Bass" />
-      <View className={`flex-row flex-wrap gap-1.5 ${isMuted ? 'opacity-60' : 'opacity-100'}`}>
-        <Chip
-          role="radio"
-          label="Off"
-          accessibilityLabel="Bass: Off"
-          isSelected={!section.bassEnabled}
-          onPress={disableBass}
-        />
-        {BASS_PATTERNS.map((bassPattern) => (
-          <Chip
-            key={bassPattern}
-            role="radio"
-            label={BASS_PATTERN_LABELS[bassPattern]}
-            accessibilityLabel={`Bass: ${BASS_PATTERN_LABELS[bassPattern]}`}
-            isSelected={section.bassEnabled && section.bassPattern === bassPattern}
-            isLocked={isLocked}
-            onPress={() => runWhenUnlocked('bass', isLocked, () => enableBass(bassPattern))}
-          />
-        ))}
-      </View>
+      <BassOptions
+        selectedPattern={section.bassEnabled ? section.bassPattern : null}
+        isLocked={isLocked}
+        onSelect={selectPattern}
+      />
       {isMuted && <MutedNotice feature="bass" />}
     </View>
   );

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { OptionTile } from '../../../components/sound/OptionTile';
+import { type PianoRoll, PianoRollDrawing } from '../../../components/sound/PianoRollDrawing';
+import { BASS_PATTERNS, type BassPattern } from '../../../types/song';
+
+export const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
+  root: 'Root',
+  rootFifth: 'Root + fifth',
+  walk: 'Walk',
+};
+
+const PIANO_ROLLS: Record<BassPattern, PianoRoll> = {
+  root: ['....', '....', 'xxxx'],
+  rootFifth: ['....', '.x.x', 'x.x.'],
+  walk: ['..x.', '.x.x', 'x...'],
+};
+
+interface BassOptionsProps {
+  /** Null when bass is off. */
+  selectedPattern: BassPattern | null;
+  isLocked: boolean;
+  onSelect: (bassPattern: BassPattern | null) => void;
+}
+
+export function BassOptions({
+  selectedPattern,
+  isLocked,
+  onSelect,
+}: BassOptionsProps): ReactElement {
+  return (
+    <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
+      <OptionTile
+        label="Off"
+        accessibilityLabel="Bass: Off"
+        isSelected={selectedPattern === null}
+        renderDrawing={({ color }) => <Icon name="volume-off" color={color} />}
+        onPress={() => onSelect(null)}
+        className="min-w-11"
+      />
+      {BASS_PATTERNS.map((bassPattern) => (
+        <OptionTile
+          key={bassPattern}
+          label={BASS_PATTERN_LABELS[bassPattern]}
+          accessibilityLabel={`Bass: ${BASS_PATTERN_LABELS[bassPattern]}`}
+          isSelected={bassPattern === selectedPattern}
+          isLocked={isLocked}
+          renderDrawing={(props) => (
+            <PianoRollDrawing pianoRoll={PIANO_ROLLS[bassPattern]} {...props} />
+          )}
+          onPress={() => onSelect(bassPattern)}
+          className="min-w-14"
+        />
+      ))}
+    </View>
+  );
+}
