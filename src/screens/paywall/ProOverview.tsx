@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { useChordTint } from '../../hooks/useChordTint';
 import type { ProFeature } from '../../types/entitlement';
 
-const DRAWING_MIN_WINDOW_HEIGHT = 780;
+const DRAWING_MIN_WINDOW_HEIGHT = 720;
 
 function BenefitRow({ benefit }: { benefit: ProBenefit }): ReactElement {
   const { graphicColor, ...surfaceStyle } = useChordTint(benefit.color);
@@ -47,7 +47,7 @@ export function ProOverview({ feature, isSubscriber }: ProOverviewProps): ReactE
           {isSubscriber ? 'Keep Pro for good' : getHeadline(feature)}
         </AppText>
         <AppText tone="secondary">
-          One purchase covers the phones and tablets on your store account, with every update.
+          One purchase covers every device on your store account, and future updates.
         </AppText>
       </View>
       <View className="gap-2.5 tablet:gap-4">

@@ -18,7 +18,7 @@ const PRO_BENEFITS: readonly ProBenefit[] = [
     icon: 'piano',
     color: CHORD_COLORS[0],
     title: `All ${FACTORY_VOICINGS.length} chords`,
-    description: 'Plus any you build, and Smooth changes',
+    description: 'Plus any that you build, and smoother changes',
   },
   {
     features: ['strumFeel', 'feelMode'],
@@ -56,7 +56,7 @@ const FEATURE_HEADLINES: Record<ProFeature, string> = {
 };
 
 export function getHeadline(feature: ProFeature | undefined): string {
-  return feature ? FEATURE_HEADLINES[feature] : 'Finish the whole song';
+  return feature ? FEATURE_HEADLINES[feature] : 'Unlock the whole studio';
 }
 
 /** The benefit that includes `feature` comes first. */
