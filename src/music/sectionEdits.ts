@@ -36,6 +36,12 @@ export function removeSection(song: Song, sectionId: string): Song {
   return mergeChanges(song, { sections: filterItems(song.sections, ({ id }) => id !== sectionId) });
 }
 
+/** Reverses `removeSection`, also after later edits. Idempotent. */
+export function restoreSection(song: Song, section: Section, sectionIndex: number): Song {
+  const isPresent = song.sections.some(({ id }) => id === section.id);
+  return isPresent ? song : insertSection(song, sectionIndex, section);
+}
+
 export function moveSection(song: Song, sectionId: string, toIndex: number): Song {
   const fromIndex = getSectionIndex(song, sectionId);
   return mergeChanges(song, { sections: moveItem(song.sections, fromIndex, toIndex) });

@@ -16,10 +16,14 @@ it('plays a 4-beat Arp card at 120 BPM as 16 sixteenth notes over 2 seconds', as
 
   await playSong();
 
-  const [player] = audio.getPlayingPlayers().filter(({ lockScreenTitle }) => lockScreenTitle === song.name);
+  const [player] = audio
+    .getPlayingPlayers()
+    .filter(({ lockScreenTitle }) => lockScreenTitle === song.name);
   const onsetsMs = detectOnsetsMs(player.getPcm());
   expect(onsetsMs).toHaveLength(16);
   onsetsMs.forEach((onsetMs, index) => {
-    expect(Math.abs(onsetMs - index * SIXTEENTH_DURATION_MS)).toBeLessThanOrEqual(ONSET_TOLERANCE_MS);
+    expect(Math.abs(onsetMs - index * SIXTEENTH_DURATION_MS)).toBeLessThanOrEqual(
+      ONSET_TOLERANCE_MS,
+    );
   });
 });

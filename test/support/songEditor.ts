@@ -38,5 +38,7 @@ export function listSectionLabels(): string[] {
 
 export function runAccessibilityAction(label: string, actionName: string) {
   const control = screen.getByLabelText(label);
-  return runAndSettle(() => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
+  return runAndSettle(() =>
+    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }

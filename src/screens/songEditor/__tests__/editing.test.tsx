@@ -1,11 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, launchApp, openTab, pressButton, pressControl, runAndSettle } from '../../../../test/support/app';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../../test/support/app';
 import { buildSection, buildSong, buildSongWithCards } from '../../../../test/support/songBuilders';
-import { launchEditor, listCardNames, listSectionLabels, playSong, readStoredSong, runAccessibilityAction } from '../../../../test/support/songEditor';
+import {
+  launchEditor,
+  listCardNames,
+  listSectionLabels,
+  playSong,
+  readStoredSong,
+  runAccessibilityAction,
+} from '../../../../test/support/songEditor';
 import { SongEditorScreen } from '../../SongEditorScreen';
 
-const C_F_G = [{ voicingId: 'c-major-close' }, { voicingId: 'f-major-close' }, { voicingId: 'g-major-close' }];
+const C_F_G = [
+  { voicingId: 'c-major-close' },
+  { voicingId: 'f-major-close' },
+  { voicingId: 'g-major-close' },
+];
 
 function buildTwoSectionSong() {
   return buildSong({ sections: [buildSection(), buildSection({ kind: 'Chorus' })] });
@@ -107,7 +126,9 @@ describe('sections', () => {
       contentSize: { width: 736, height: 500 },
       layoutMeasurement: { width: 390, height: 500 },
     };
-    await runAndSettle(() => fireEvent.scroll(screen.getByTestId('section-pager'), { nativeEvent }));
+    await runAndSettle(() =>
+      fireEvent.scroll(screen.getByTestId('section-pager'), { nativeEvent }),
+    );
     await advanceTime(200);
     expect(screen.getByLabelText('Section Chorus')).toBeChecked();
   });

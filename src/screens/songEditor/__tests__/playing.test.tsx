@@ -1,11 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { USB_PORT } from '../../../../test/midi.fake';
-import { advanceTime, openTab, pressButton, pressControl, runAndSettle } from '../../../../test/support/app';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../../test/support/app';
 import { getPeak, slicePcm } from '../../../../test/support/audio';
 import { buyPlan } from '../../../../test/support/paywall';
-import { buildCard, buildSection, buildSong, buildSongWithCards } from '../../../../test/support/songBuilders';
-import { launchEditor, playSong, readStoredSong, runAccessibilityAction } from '../../../../test/support/songEditor';
+import {
+  buildCard,
+  buildSection,
+  buildSong,
+  buildSongWithCards,
+} from '../../../../test/support/songBuilders';
+import {
+  launchEditor,
+  playSong,
+  readStoredSong,
+  runAccessibilityAction,
+} from '../../../../test/support/songEditor';
 
 const C_MAJOR = [60, 64, 67];
 const D_MINOR = [62, 65, 69];
@@ -27,7 +43,10 @@ async function launchWithMidiOutput(song, options = {}) {
 }
 
 function listSentNotes(midiOut) {
-  return midiOut.getSentMessages().filter(({ type }) => type === 'noteOn').map(({ note }) => note);
+  return midiOut
+    .getSentMessages()
+    .filter(({ type }) => type === 'noteOn')
+    .map(({ note }) => note);
 }
 
 describe('transport', () => {
@@ -74,7 +93,9 @@ describe('transport', () => {
   });
 
   it('plays an edit made during playback', async () => {
-    const cards = ['c-major-close', 'd-minor-close', 'e-minor-close'].map((voicingId) => ({ voicingId }));
+    const cards = ['c-major-close', 'd-minor-close', 'e-minor-close'].map((voicingId) => ({
+      voicingId,
+    }));
     const { midiOut } = await launchWithMidiOutput(buildSongWithCards(cards));
     await playSong();
     await runAccessibilityAction('Em, 4 beats, Strum', 'moveEarlier');
@@ -107,7 +128,9 @@ describe('following the playhead', () => {
   async function playIntoChorusAfterTouch() {
     await launchEditor(SONG);
     await playSong();
-    await runAndSettle(() => fireEvent(screen.getByLabelText('Section A'), 'startShouldSetResponderCapture'));
+    await runAndSettle(() =>
+      fireEvent(screen.getByLabelText('Section A'), 'startShouldSetResponderCapture'),
+    );
     await advanceTime(2 * BAR_DURATION_MS);
   }
 
@@ -133,7 +156,12 @@ describe('following the playhead', () => {
 describe('after Pro lapses', () => {
   /** Three locked cards, then a free Dm, over locked bass and drums. */
   const proSong = buildSongWithCards(
-    [{ voicingId: 'c-major7-open' }, { feelMode: 'Arp' }, { strumFeelId: 'harp' }, { voicingId: 'd-minor-close' }],
+    [
+      { voicingId: 'c-major7-open' },
+      { feelMode: 'Arp' },
+      { strumFeelId: 'harp' },
+      { voicingId: 'd-minor-close' },
+    ],
     {},
     { bassEnabled: true, drumPresetId: 'ballad' },
   );

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../../test/support/app';
 import { buildSection, buildSong, buildSongWithCards } from '../../../../test/support/songBuilders';
-import { launchEditor, listCardNames, playSong, runAccessibilityAction } from '../../../../test/support/songEditor';
+import {
+  launchEditor,
+  listCardNames,
+  playSong,
+  runAccessibilityAction,
+} from '../../../../test/support/songEditor';
 import { ChordCardFace } from '../../../components/song/ChordCardFace';
 import { listIndexes } from '../../../utils/numbers';
 
@@ -11,7 +16,10 @@ const BEAT_DURATION_MS = 500;
 /** One-beat cards of C, with Dm last on the first page. */
 function buildLongSong(cardCount: number) {
   return buildSongWithCards(
-    listIndexes(cardCount).map((index) => ({ beats: 1, voicingId: index === 47 ? 'd-minor-close' : 'c-major-close' })),
+    listIndexes(cardCount).map((index) => ({
+      beats: 1,
+      voicingId: index === 47 ? 'd-minor-close' : 'c-major-close',
+    })),
   );
 }
 

@@ -32,7 +32,7 @@ export function SectionHeader({
   const { label } = section;
 
   return (
-    <View className="flex-row items-center py-2 pl-4 pr-1 tablet:py-3">
+    <View className="flex-row items-center py-2 pl-3 pr-1 tablet:py-3 tablet:pl-4">
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 pr-2">
         <AppText role="heading" variant="item" numberOfLines={1}>
           {label}

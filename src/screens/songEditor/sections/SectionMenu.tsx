@@ -11,7 +11,9 @@ import {
   moveSection,
   removeSection,
   renameSection,
+  restoreSection,
 } from '../../../music/sectionEdits';
+import { showFailureToast } from '../../../services/failureMessages';
 import { showToast } from '../../../services/toast';
 import type { SongEdit } from '../../../store/songEditorStore';
 import { MAX_SECTION_LABEL_LENGTH } from '../../../types/limits';
@@ -23,11 +25,17 @@ interface SectionMenuProps {
   onClose: () => void;
 }
 
-export function SectionMenu({ section, onSelectSection, onClose }: SectionMenuProps): ReactElement {
-  const { songEditorStore } = useStores();
+export function SectionMenu({
+  section,
+  onSelectSection,
+  onClose,
+}: SectionMenuProps): ReactElement | null {
+  const { songEditorStore, songListStore } = useStores();
   const editSong = useSongEdit();
-  const sections = useSongEditor((state) => state.song?.sections) ?? [];
+  const openSong = useSongEditor((state) => state.song);
   const [isRenaming, setIsRenaming] = useState(false);
+  if (!openSong) return null;
+  const { id: songId, sections } = openSong;
   const sectionIndex = sections.findIndex(({ id }) => id === section.id);
   const isLast = sectionIndex === sections.length - 1;
 
@@ -43,12 +51,25 @@ export function SectionMenu({ section, onSelectSection, onClose }: SectionMenuPr
     applyMenuEdit((song) => moveSection(song, section.id, toIndex), toIndex);
   }
 
+  /** The toast that calls this can outlive the editor. */
+  function restoreDeletedSection(): void {
+    const { editSong: editStoredSong } = songListStore.getState();
+    editStoredSong(songId, (song) => restoreSection(song, section, sectionIndex)).then(
+      () => onSelectSection(section.id),
+      (error: unknown) => showFailureToast("Couldn't put it back", error),
+    );
+  }
+
   function deleteSection(): void {
     applyMenuEdit(
       (song) => removeSection(song, section.id),
       isLast ? sectionIndex - 1 : sectionIndex,
     );
-    showToast({ kind: 'info', title: `Deleted ${section.label}` });
+    showToast({
+      kind: 'info',
+      title: `Deleted ${section.label}`,
+      action: { label: 'Put back', onPress: restoreDeletedSection },
+    });
   }
 
   if (isRenaming) {

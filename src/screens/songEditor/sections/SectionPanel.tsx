@@ -56,7 +56,7 @@ export const SectionPanel = memo(function SectionPanel({
       />
       {page.pageCount > 1 && <CardPagination page={page} />}
       <Animated.ScrollView ref={scrollRef} {...scrollViewProps} directionalLockEnabled>
-        <View className="gap-3 px-4 pb-4 pt-0.5 tablet:gap-5">
+        <View className="gap-3 px-3 pb-4 pt-0.5 tablet:gap-5 tablet:px-4">
           {section.cards.length > 0 && (
             <View onLayout={handleGridLayout}>
               <CardGrid

@@ -3,9 +3,13 @@ import type { IntegerRange } from '../../../types/limits';
 export const PAGER_MARGIN = 16;
 export const PANEL_GAP = 8;
 /** The strip of the next panel that shows that the row scrolls. */
-const NEXT_PANEL_VISIBLE_WIDTH = 18;
+const NEXT_PANEL_VISIBLE_WIDTH = 12;
 const MIN_PANEL_WIDTH = 360;
-const MIN_CARD_WIDTH = 170;
+/** Two or four columns keep four-bar phrases aligned. Widths are at 100% font scale. */
+const COLUMN_BREAKPOINTS = [
+  { minPanelWidth: 680, columnCount: 4 },
+  { minPanelWidth: 240, columnCount: 2 },
+];
 
 export interface PagerLayout {
   panelWidth: number;
@@ -31,9 +35,9 @@ export function getVisibleIndexRange(layout: PagerLayout, scrollOffset: number):
   return { min: firstIndex, max: firstIndex + layout.visiblePanelCount - 1 };
 }
 
-/** Two or four columns keep four-bar phrases aligned. Large text gets one. */
 export function getCardColumnCount(panelWidth: number, fontScale: number): number {
-  const fittingCardCount = panelWidth / (MIN_CARD_WIDTH * fontScale);
-  if (fittingCardCount >= 4) return 4;
-  return fittingCardCount >= 1.4 ? 2 : 1;
+  const breakpoint = COLUMN_BREAKPOINTS.find(
+    ({ minPanelWidth }) => panelWidth >= minPanelWidth * fontScale,
+  );
+  return breakpoint?.columnCount ?? 1;
 }

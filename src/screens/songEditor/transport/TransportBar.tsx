@@ -27,6 +27,7 @@ export function TransportBar({
   viewportStore,
 }: TransportBarProps): ReactElement {
   const stores = useStores();
+  const { showSection, startFollowingByDefault } = viewportStore.getState();
   const isLooping = useSongEditor((state) => state.loopedSectionId !== null);
   const setLoopedSectionId = useSongEditor((state) => state.setLoopedSectionId);
   const setCursor = useSongEditor((state) => state.setCursor);
@@ -40,16 +41,15 @@ export function TransportBar({
       return;
     }
     playOpenSong(stores);
-    viewportStore.getState().startFollowing();
+    void startFollowingByDefault();
   }
 
   function returnToStart(): void {
-    const { showSection, startFollowing } = viewportStore.getState();
     const firstSection = song.sections.at(0);
     setCursor(null);
     if (stores.playbackStore.getState().status !== 'stopped') playOpenSong(stores);
     if (firstSection) showSection(firstSection.id);
-    startFollowing();
+    void startFollowingByDefault();
   }
 
   return (
