@@ -3,26 +3,14 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
+import { formatLastCards } from '../../components/song/formatLastCards';
 import { useVoicings } from '../../hooks/useStores';
-import { getCardVoicing } from '../../music/songQueries';
 import type { Section, Song } from '../../types/song';
-import type { VoicingsById } from '../../types/voicing';
-
-const MAX_LISTED_CARD_COUNT = 4;
 
 interface SectionPickerSheetProps {
   song: Song;
   onSelect: (section: Section) => void;
   onClose: () => void;
-}
-
-function formatLastCards({ cards }: Section, voicingsById: VoicingsById): string {
-  if (cards.length === 0) return 'No chords yet';
-  const names = cards
-    .slice(-MAX_LISTED_CARD_COUNT)
-    .map((card) => getCardVoicing(card, voicingsById)?.name ?? 'Rest')
-    .join(' · ');
-  return cards.length > MAX_LISTED_CARD_COUNT ? `… ${names}` : names;
 }
 
 export function SectionPickerSheet({
@@ -39,7 +27,7 @@ export function SectionPickerSheet({
           <ActionRow
             key={section.id}
             title={section.label}
-            description={formatLastCards(section, voicingsById)}
+            description={formatLastCards(section.cards, voicingsById) || 'No chords yet'}
             trailingIcon="plus"
             onPress={() => onSelect(section)}
           />
