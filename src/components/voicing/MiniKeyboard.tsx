@@ -13,7 +13,7 @@ import { listIntegers } from '../../utils/numbers';
 /** C3-B5 holds most of the library, so that adjacent rows can be compared. */
 const DEFAULT_NOTE_RANGE: IntegerRange = { min: 48, max: 83 };
 // In view box units: a white key is 1 wide and 1 high.
-const KEY_GAP = 0.16;
+const WHITE_KEY_INSET = 0.07;
 const BLACK_KEY_HEIGHT = 0.6;
 
 interface MiniKeyboardProps {
@@ -34,14 +34,20 @@ function getEnclosingRange(notes: readonly number[]): IntegerRange {
   };
 }
 
+function buildKeyPath(note: number): string {
+  const { left, width } = getKeyBounds(note);
+  const inset = isBlackKey(note) ? 0 : WHITE_KEY_INSET;
+  const height = isBlackKey(note) ? BLACK_KEY_HEIGHT : 1;
+  return `M${left + inset} 0H${left + width - inset}V${height}H${left + inset}z`;
+}
+
+/** One path per key colour keeps a row at four native views, regardless of the key count. */
 function buildKeyPaths(notes: readonly number[]): { white: string; black: string } {
-  const paths = { white: '', black: '' };
-  for (const note of notes) {
-    const { left, width } = getKeyBounds(note);
-    if (isBlackKey(note)) paths.black += `M${left} 0h${width}V${BLACK_KEY_HEIGHT}H${left}z`;
-    else paths.white += `M${left} 0h${width - KEY_GAP}V1H${left}z`;
-  }
-  return paths;
+  const whiteNotes = notes.filter((note) => !isBlackKey(note));
+  return {
+    white: whiteNotes.map(buildKeyPath).join(''),
+    black: notes.filter(isBlackKey).map(buildKeyPath).join(''),
+  };
 }
 
 export function MiniKeyboard({
@@ -62,7 +68,7 @@ export function MiniKeyboard({
       <Svg width="100%" height="100%" viewBox={`${left} 0 ${width} 1`} preserveAspectRatio="none">
         <Path
           d={keyPaths.white}
-          fill={blendColors(colors.primary, colors.surface, isDark ? 0.2 : 0.08)}
+          fill={blendColors(colors.primary, colors.surface, isDark ? 0.24 : 0.1)}
         />
         <Path d={activePaths.white} fill={graphicColor} />
         <Path

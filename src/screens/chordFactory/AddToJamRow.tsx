@@ -7,14 +7,13 @@ import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProGate } from '../../hooks/useProGate';
-import { useIsPro, usePads, useStores } from '../../hooks/useStores';
+import { useIsPro, useStores } from '../../hooks/useStores';
+import { getAvailableSlotCount } from '../../music/padSlots';
 import { showToast } from '../../services/toast';
 import { getChordColor } from '../../theme/chordColors';
-import type { JamPad } from '../../types/jam';
-import { MAX_PAD_COUNT } from '../../types/limits';
+import { getReplacementPadColor } from '../../theme/padColor';
 import type { Voicing } from '../../types/voicing';
-
-const PHONE_SLOT_COUNT = 8;
+import { type PalettePad, usePalette } from '../jam/usePalette';
 
 interface AddToJamRowProps {
   voicing: Voicing;
@@ -28,9 +27,9 @@ export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElemen
   const { runAction } = useAsyncAction();
   const [isReplaceSheetOpen, setIsReplaceSheetOpen] = useState(false);
   const isLocked = isVoicingLocked(voicing, useIsPro());
-  const slotCount = useIsTablet() ? MAX_PAD_COUNT : PHONE_SLOT_COUNT;
-  const gridPads = usePads((state) => state.pads).filter((pad) => pad.slot < slotCount);
-  const isGridFull = gridPads.length === slotCount;
+  const isTablet = useIsTablet();
+  const palette = usePalette();
+  const isGridFull = palette.length === getAvailableSlotCount(palette, isTablet);
 
   function savePad(writePad: () => Promise<void>): void {
     void runAction("Couldn't add to Jam", async () => {
@@ -50,8 +49,9 @@ export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElemen
     else savePad(() => padStore.getState().addPad(fields));
   }
 
-  function replacePad(pad: JamPad): void {
-    savePad(() => padStore.getState().replacePadVoicing(pad.id, voicing.id));
+  function replacePad(pad: PalettePad): void {
+    const color = getReplacementPadColor(pad.color, pad.voicing.root, voicing.root);
+    savePad(() => padStore.getState().replacePadVoicing(pad.id, voicing.id, color));
   }
 
   return (
@@ -65,7 +65,7 @@ export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElemen
       />
       {isReplaceSheetOpen && (
         <ReplacePadSheet
-          pads={gridPads}
+          pads={palette}
           voicingName={voicing.name}
           onSelect={replacePad}
           onClose={() => setIsReplaceSheetOpen(false)}

@@ -44,8 +44,8 @@ export function AddToSongSheets({ voicing, onAdded, onClose }: AddToSongSheetsPr
     onAdded();
     showToast({
       kind: 'success',
-      title: `Added ${voicing.name} to ${song.name}`,
-      detail: `At the end of section ${section.label}`,
+      title: `Added to ${song.name}`,
+      detail: `${voicing.name} now ends section ${section.label}`,
       action: { label: 'Open', onPress: () => openSong(song.id) },
     });
   }
