@@ -80,9 +80,7 @@ export function createVoicingStore(
       await deleteVoicings(async (connection) => {
         const { id } = getCustomVoicing(voicingId);
         const usage = await findVoicingUsage(context, connection, id);
-        if (usage.songs.length > 0 || usage.pads.length > 0) {
-          throw new VoicingInUseError(id, usage);
-        }
+        if (isVoicingInUse(usage)) throw new VoicingInUseError(id, usage);
         return [id];
       });
     },
@@ -162,6 +160,10 @@ export function appendCustomVoicings(store: VoicingStore, voicings: readonly Voi
   if (voicings.length > 0) {
     store.setState((state) => buildVoicingLists([...state.customVoicings, ...voicings]));
   }
+}
+
+export function isVoicingInUse({ songs, pads }: VoicingUsage): boolean {
+  return songs.length > 0 || pads.length > 0;
 }
 
 function buildVoicingLists(customVoicings: readonly Voicing[]): VoicingLists {

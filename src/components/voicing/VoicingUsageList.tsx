@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 
 import type { VoicingUsage } from '../../store/data/voicingUsage';
 import type { JamPad } from '../../types/jam';
+import { formatCount } from '../../utils/text';
 import { ActionRow } from '../ActionRow';
 import { RowContent, type RowContentProps } from '../RowContent';
 import { RowGroup } from '../RowGroup';
+
+/** The rows are not virtualized, because they scroll with a sheet or dialog. */
+const MAX_SONG_ROW_COUNT = 50;
 
 interface VoicingUsageListProps {
   usage: VoicingUsage;
@@ -32,6 +36,8 @@ export function VoicingUsageList({
   onOpenSong,
   onOpenJam,
 }: VoicingUsageListProps): ReactElement {
+  const omittedSongCount = songs.length - MAX_SONG_ROW_COUNT;
+
   return (
     <RowGroup>
       {pads.length > 0 && (
@@ -42,7 +48,7 @@ export function VoicingUsageList({
           onPress={onOpenJam}
         />
       )}
-      {songs.map((song) => (
+      {songs.slice(0, MAX_SONG_ROW_COUNT).map((song) => (
         <UsageRow
           key={song.id}
           icon="playlist-music-outline"
@@ -50,6 +56,9 @@ export function VoicingUsageList({
           onPress={onOpenSong && (() => onOpenSong(song.id))}
         />
       ))}
+      {omittedSongCount > 0 && (
+        <RowContent icon="dots-horizontal" title={formatCount(omittedSongCount, 'more song')} />
+      )}
     </RowGroup>
   );
 }

@@ -32,7 +32,7 @@ export function VoicingEditor({
   onSaved,
   onUnsavedChange,
 }: VoicingEditorProps): ReactElement {
-  const { draft, source, playDraft, toggleKey, setNotes, setName, undoEdit, resetDraft } =
+  const { draft, source, playDraft, toggleKey, setNotes, setName, undoEdit, setSource } =
     useVoicingDraft(voicingId);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isNameFocused, setIsNameFocused] = useState(false);
@@ -56,7 +56,7 @@ export function VoicingEditor({
   }
 
   function handleSaved(voicing: Voicing): void {
-    resetDraft(voicing);
+    setSource(voicing);
     onSaved?.(voicing);
   }
 

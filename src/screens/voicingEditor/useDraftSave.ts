@@ -10,6 +10,7 @@ import {
   type VoicingDraft,
 } from '../../music/voicingDraft';
 import type { VoicingUsage } from '../../store/data/voicingUsage';
+import { isVoicingInUse } from '../../store/voicingStore';
 import type { Voicing } from '../../types/voicing';
 
 interface DraftSave {
@@ -56,8 +57,7 @@ export function useDraftSave(
 
   async function updateUnlessInUse(voicingId: string): Promise<void> {
     const usage = await voicingStore.getState().findVoicingUsage(voicingId);
-    const isInUse = usage.songs.length > 0 || usage.pads.length > 0;
-    if (isInUse && hasEditedNotes(draft, source)) setPendingUsage(usage);
+    if (isVoicingInUse(usage) && hasEditedNotes(draft, source)) setPendingUsage(usage);
     else await updateVoicing(voicingId);
   }
 

@@ -21,7 +21,8 @@ interface VoicingDraftControls {
   setNotes: (notes: readonly number[]) => void;
   setName: (name: string) => void;
   undoEdit: () => void;
-  resetDraft: (source: Voicing) => void;
+  /** Continues from a saved voicing. Notes that were edited during the save stay unsaved. */
+  setSource: (source: Voicing) => void;
 }
 
 /** Holds the editor's draft and plays every change to its notes. */
@@ -57,9 +58,9 @@ export function useVoicingDraft(initialVoicingId?: string): VoicingDraftControls
     setNotes: (notes) => applyNoteEdit(setDraftNotes(draft, notes)),
     setName: (typedName) => setDraft({ ...draft, typedName }),
     undoEdit: () => applyNoteEdit(undoDraftEdit(draft)),
-    resetDraft: (nextSource) => {
+    setSource: (nextSource) => {
       setSourceId(nextSource.id);
-      setDraft(createDraft(nextSource));
+      setDraft((currentDraft) => ({ ...currentDraft, typedName: null }));
     },
   };
 }
