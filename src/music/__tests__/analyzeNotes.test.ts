@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import { countCodePoints } from '../../utils/text';
-import { analyzeNotes } from '../analyzeNotes';
+import { analyzeNotes, spellNotes } from '../analyzeNotes';
 
 const notesArbitrary = fc.array(fc.integer({ min: 0, max: 127 }), { minLength: 1, maxLength: 8 });
 
@@ -110,5 +110,16 @@ describe('analyzeNotes', () => {
 
   it('throws when notes is empty', () => {
     expect(() => analyzeNotes([])).toThrow(RangeError);
+  });
+});
+
+describe('spellNotes', () => {
+  it.each([
+    ['E4 G♯4 B4', [64, 68, 71]],
+    ['F4 A♭4 C5', [65, 68, 72]],
+    ['C4 C♯4 D4', [60, 61, 62]],
+    ['', []],
+  ])('spells "%s"', (expectedNames, notes) => {
+    expect([...spellNotes(notes).values()].join(' ')).toBe(expectedNames);
   });
 });

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, openTab, pressButton, pressControl } from './app';
+import { createDataStores } from '../../src/store/dataStores';
+
+export async function launchBuilder(options = {}) {
+  const services = await launchApp(options);
+  await openTab('Chord Factory');
+  await pressButton(/^Build/);
+  return services;
+}
+
+/** Opens the factory C major triad: 60, 64, 67. */
+export async function launchFactoryVoicingEditor(options = {}) {
+  const services = await launchApp(options);
+  await openTab('Chord Factory');
+  await pressButton('C, Bright · close');
+  return services;
+}
+
+export async function launchCustomVoicingEditor(voicing, options = {}) {
+  const services = await launchApp({ ...options, customVoicings: [voicing] });
+  await openTab('Chord Factory');
+  await pressControl('switch', 'My Chords');
+  await pressButton(new RegExp(`^${voicing.name},`));
+  return services;
+}
+
+export async function pressKeys(...noteNames) {
+  for (const noteName of noteNames) await pressControl('checkbox', noteName);
+}
+
+export function getActiveKeyNames() {
+  return screen
+    .queryAllByRole('checkbox', { checked: true })
+    .map((key) => key.props.accessibilityLabel);
+}
+
+/** Reads the custom voicings back from SQLite. */
+export async function loadCustomVoicings(services) {
+  const { voicingStore } = await createDataStores(services.openSqlDatabase, () => new Date());
+  return voicingStore.getState().customVoicings;
+}
