@@ -48,7 +48,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     />
