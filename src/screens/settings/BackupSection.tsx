@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { BackupSummarySheet } from './BackupSummarySheet';
+import { SettingsSection } from './SettingsSection';
 import { ActionRow } from '../../components/ActionRow';
 import { ShareRow } from '../../components/export/ShareRow';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
 import { assertBackupSize, getBackupFileName } from '../../formats/backup/backupFormat';
 import type { RestoreSummary } from '../../formats/backup/planRestore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -35,8 +35,7 @@ export function BackupSection(): ReactElement {
   }
 
   return (
-    <>
-      <SectionLabel label="Backup" />
+    <SettingsSection label="Backup">
       <RowGroup>
         <ShareRow
           title="Back up"
@@ -61,6 +60,6 @@ export function BackupSection(): ReactElement {
         />
       </RowGroup>
       {summary && <BackupSummarySheet summary={summary} onClose={() => setSummary(null)} />}
-    </>
+    </SettingsSection>
   );
 }

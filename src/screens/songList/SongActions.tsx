@@ -8,6 +8,7 @@ import { RenameDialog } from '../../components/RenameDialog';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenSong } from '../../hooks/useOpenSong';
 import { useStores } from '../../hooks/useStores';
 import { showToast } from '../../services/toast';
 import { MAX_SONG_NAME_LENGTH } from '../../types/limits';
@@ -23,13 +24,18 @@ type ActiveOverlay = { kind: 'menu' | 'rename' | 'delete' } | { kind: 'export'; 
 /** A song's menu, which is replaced by the dialog or sheet of the chosen action. */
 export function SongActions({ summary, onClose }: SongActionsProps): ReactElement {
   const { songListStore } = useStores();
+  const openSong = useOpenSong();
   const { runAction } = useAsyncAction();
   const [overlay, setOverlay] = useState<ActiveOverlay>({ kind: 'menu' });
 
   function duplicateSong(): void {
     void runAction("Couldn't duplicate the song", async () => {
       const copy = await songListStore.getState().duplicateSong(summary.id);
-      showToast({ kind: 'success', title: `Added “${copy.name}”` });
+      showToast({
+        kind: 'success',
+        title: `Added “${copy.name}”`,
+        action: { label: 'Open', onPress: () => openSong(copy.id) },
+      });
       onClose();
     });
   }

@@ -1,12 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { describeSongSummary } from './describeSongSummary';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { SongSummary } from '../../types/song';
+
+/** Fits a two-line name. FlashList's grid overlaps its rows when cells of unequal height move. */
+const TABLET_ROW_HEIGHT = 104;
 
 export interface SongRowActions {
   onOpenSong: (songId: string) => void;
@@ -22,6 +26,8 @@ export const SongRow = memo(function SongRow({
   onOpenSong,
   onOpenMenu,
 }: SongRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const minHeight = useIsTablet() ? TABLET_ROW_HEIGHT * fontScale : undefined;
   const description = describeSongSummary(summary);
 
   function handlePress(): void {
@@ -30,7 +36,10 @@ export const SongRow = memo(function SongRow({
   }
 
   return (
-    <View className="m-1 grow flex-row items-center rounded-card border border-border bg-surface pr-1.5">
+    <View
+      className="m-1 flex-row items-center rounded-card border border-border bg-surface pr-1.5"
+      style={{ minHeight }}
+    >
       <Touchable
         accessibilityLabel={summary.name}
         accessibilityHint={description}

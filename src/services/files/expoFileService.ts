@@ -6,9 +6,10 @@ import type { FileService, SharedFile } from './files';
 import { StorageError } from '../../database/storageError';
 import { BYTES_PER_MEGABYTE } from '../../types/limits';
 import { createId } from '../../utils/createId';
+import { MS_PER_DAY } from '../../utils/time';
 
 /** On Android, the receiving app can read a file long after `shareAsync` resolves. */
-const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
+const EXPORT_RETENTION_MS = MS_PER_DAY;
 /** iOS localizes write errors, so a full disk is detected from the free space. */
 const MIN_FREE_BYTE_COUNT = BYTES_PER_MEGABYTE;
 

@@ -32,7 +32,7 @@ export function ImportModeSheet({
   );
   const selectedSong = candidates[selectedMode].song;
 
-  useEffect(() => () => previews.stop(), [previews]);
+  useEffect(() => previews.stop, [previews]);
 
   function playPreview(mode: ImportMode): void {
     const { song } = candidates[mode];

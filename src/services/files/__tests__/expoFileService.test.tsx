@@ -2,13 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { MS_PER_HOUR } from '../../../utils/time';
 import { expoFileService } from '../expoFileService';
 
 // expo-file-system runs its own JavaScript over the in-memory native module of the Jest preset.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const MS_PER_HOUR = 60 * 60 * 1000;
 /** The path characters that both `java.net.URI` and Foundation's `URL` accept. */
 const VALID_FILE_URI_PATTERN = /^file:\/\/([\w\-.!~*'()/]|%[0-9A-F]{2})+$/;
 
