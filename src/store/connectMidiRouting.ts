@@ -10,7 +10,7 @@ import type { Playback } from '../playback/playback';
 interface MidiRoutingDependencies {
   midiOutputStore: MidiOutputStore;
   settingsStore: StoreApi<SettingsState>;
-  playback: Playback;
+  playback: Pick<Playback, 'setMidiRouting'>;
   onEvent: AppEventListener;
 }
 

@@ -1,6 +1,7 @@
+import { buildSection, buildSong } from '../../../test/support/songBuilders';
 import type { PadPress } from '../../types/jam';
 import { listIndexes } from '../../utils/numbers';
-import { appendPadPress, convertPadPressesToCards } from '../padPressHistory';
+import { addPadPressesToSong, appendPadPress, convertPadPressesToCards } from '../padPressHistory';
 
 const TIMING = { tempo: 120, timeSigNum: 4 };
 
@@ -47,5 +48,27 @@ describe('convertPadPressesToCards', () => {
 
   it('ends a card on the bar line before a long pause', () => {
     expect(getCardBeats([0, 1000, 60_000])).toEqual([2, 2, 4]);
+  });
+});
+
+describe('addPadPressesToSong', () => {
+  const history = [buildPadPress(0)];
+  const jamSettings = { tempo: 120, strumFeelId: 'down' };
+
+  it('fills an empty last section', () => {
+    const song = buildSong({ sections: [buildSection({ cards: [] })] });
+    const { sections } = addPadPressesToSong(song, history, jamSettings);
+    expect(sections).toMatchObject([{ cards: [{ voicingId: 'c-major-close', strumFeelId: 'down' }] }]);
+  });
+
+  it('appends a section of the first unused kind', () => {
+    const song = buildSong({ sections: [buildSection({ kind: 'A' }), buildSection({ kind: 'B' })] });
+    const { sections } = addPadPressesToSong(song, history, jamSettings);
+    expect(sections.map(({ label }) => label)).toEqual(['A', 'B', 'Chorus']);
+  });
+
+  it("ends on a bar line of the song's meter", () => {
+    const { sections } = addPadPressesToSong(buildSong({ timeSigNum: 3 }), history, jamSettings);
+    expect(sections[1].cards[0].beats).toBe(3);
   });
 });

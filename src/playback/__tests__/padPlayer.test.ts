@@ -298,3 +298,22 @@ describe('pad players and files', () => {
     },
   );
 });
+
+describe('triggering a pad with sustain', () => {
+  it('ends the chord after one bar', async () => {
+    const { pads, clock, getSoundingNotes } = await openJam({ isSustainEnabled: true, tempo: 120 });
+    pads.trigger('c', 100);
+    await clock.advanceTime(1999);
+    expect(getSoundingNotes()).toEqual([60, 64, 67]);
+    await clock.advanceTime(20);
+    expect(getSoundingNotes()).toEqual([]);
+  });
+
+  it('ends the chord on the next press', async () => {
+    const { pads, clock, getSoundingNotes } = await openJam({ isSustainEnabled: true, pads: SIXTEEN_PADS });
+    pads.trigger('pad-0', 100);
+    pads.press('pad-2', 100);
+    await clock.advanceTime(100);
+    expect(getSoundingNotes()).toEqual([50, 54, 57]);
+  });
+});
