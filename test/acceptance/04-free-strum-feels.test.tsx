@@ -11,7 +11,15 @@ describe('the strum picker of a free user', () => {
 
   it('locks every feel except Block, Up and Down', () => {
     expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Block', 'Up', 'Down', 'Alternate, locked', 'Slow Up, locked', 'Slow Down, locked', 'Flick, locked', 'Harp, locked', 'Bass First, locked',
+      'Block',
+      'Up',
+      'Down',
+      'Alternate, locked',
+      'Slow Up, locked',
+      'Slow Down, locked',
+      'Flick, locked',
+      'Harp, locked',
+      'Bass First, locked',
     ]);
   });
 

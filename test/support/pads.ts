@@ -1,12 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { type GestureTouchEvent, type ManualGesture, PointerType, State } from 'react-native-gesture-handler';
+import {
+  type GestureTouchEvent,
+  type ManualGesture,
+  PointerType,
+  State,
+} from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { runAndSettle } from './app';
 import type { FakeMidiOut } from '../midi.fake';
 
 export const PAD_HEIGHT = 200;
-const TOUCH_HANDLER_NAMES = { down: 'onTouchesDown', up: 'onTouchesUp', cancelled: 'onTouchesCancelled' } as const;
+const TOUCH_HANDLER_NAMES = {
+  down: 'onTouchesDown',
+  up: 'onTouchesUp',
+  cancelled: 'onTouchesCancelled',
+} as const;
 
 function layOutPad(slot: number) {
   const layout = { x: 0, y: 0, width: 80, height: PAD_HEIGHT };
@@ -14,10 +23,20 @@ function layOutPad(slot: number) {
 }
 
 /** `fireGestureHandler` cannot send touch events. `numberOfTouches` counts those still down. */
-export function emitPadTouch(slot: number, type: keyof typeof TOUCH_HANDLER_NAMES, { y = 0, numberOfTouches = 0 } = {}) {
+export function emitPadTouch(
+  slot: number,
+  type: keyof typeof TOUCH_HANDLER_NAMES,
+  { y = 0, numberOfTouches = 0 } = {},
+) {
   const { handlers, handlerTag } = getByGestureTestId(`pad-${slot}-touch`) as ManualGesture;
   const event = { pointerType: PointerType.TOUCH, changedTouches: [{ y }], numberOfTouches };
-  const stateManager = { handlerTag, begin: jest.fn(), activate: jest.fn(), fail: jest.fn(), end: jest.fn() };
+  const stateManager = {
+    handlerTag,
+    begin: jest.fn(),
+    activate: jest.fn(),
+    fail: jest.fn(),
+    end: jest.fn(),
+  };
   handlers[TOUCH_HANDLER_NAMES[type]]?.(event as GestureTouchEvent, stateManager);
 }
 

@@ -58,11 +58,15 @@ describe('addPadPressesToSong', () => {
   it('fills an empty last section', () => {
     const song = buildSong({ sections: [buildSection({ cards: [] })] });
     const { sections } = addPadPressesToSong(song, history, jamSettings);
-    expect(sections).toMatchObject([{ cards: [{ voicingId: 'c-major-close', strumFeelId: 'down' }] }]);
+    expect(sections).toMatchObject([
+      { cards: [{ voicingId: 'c-major-close', strumFeelId: 'down' }] },
+    ]);
   });
 
   it('appends a section of the first unused kind', () => {
-    const song = buildSong({ sections: [buildSection({ kind: 'A' }), buildSection({ kind: 'B' })] });
+    const song = buildSong({
+      sections: [buildSection({ kind: 'A' }), buildSection({ kind: 'B' })],
+    });
     const { sections } = addPadPressesToSong(song, history, jamSettings);
     expect(sections.map(({ label }) => label)).toEqual(['A', 'B', 'Chorus']);
   });

@@ -310,7 +310,10 @@ describe('triggering a pad with sustain', () => {
   });
 
   it('ends the chord on the next press', async () => {
-    const { pads, clock, getSoundingNotes } = await openJam({ isSustainEnabled: true, pads: SIXTEEN_PADS });
+    const { pads, clock, getSoundingNotes } = await openJam({
+      isSustainEnabled: true,
+      pads: SIXTEEN_PADS,
+    });
     pads.trigger('pad-0', 100);
     pads.press('pad-2', 100);
     await clock.advanceTime(100);

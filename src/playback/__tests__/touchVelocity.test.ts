@@ -1,7 +1,13 @@
 import { createVelocityReader } from '../pads/touchVelocity';
 
 describe('createVelocityReader', () => {
-  it.each([[1, 127], [0.5, 84], [0, 40], [1.1, 127], [-0.1, 40]])('maps heightRatio %d to velocity %d', (heightRatio, expectedVelocity) => {
+  it.each([
+    [1, 127],
+    [0.5, 84],
+    [0, 40],
+    [1.1, 127],
+    [-0.1, 40],
+  ])('maps heightRatio %d to velocity %d', (heightRatio, expectedVelocity) => {
     expect(createVelocityReader()({ heightRatio, pressure: null })).toBe(expectedVelocity);
   });
 

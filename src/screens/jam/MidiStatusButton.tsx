@@ -18,8 +18,8 @@ export function MidiStatusButton(): ReactElement {
       className="min-h-11 flex-row items-center gap-1 rounded-full border border-border bg-control px-3 tablet:min-h-[52px] tablet:gap-2 tablet:px-5"
     >
       <Icon
-        name={isConnected ? 'check-circle' : 'circle-outline'}
-        size={14}
+        name={isConnected ? 'check-circle' : 'circle'}
+        size={isConnected ? 14 : 10}
         tone={isConnected ? 'success' : 'secondary'}
       />
       <AppText

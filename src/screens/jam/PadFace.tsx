@@ -39,7 +39,7 @@ export function PadFace({
 
   return (
     <View
-      className="flex-1 justify-end overflow-hidden rounded-pad border px-1.5 py-2.5 tablet:p-4"
+      className="flex-1 justify-end overflow-hidden rounded-pad border py-2.5 pl-2 pr-0.5 tablet:py-4 tablet:pl-4 tablet:pr-2"
       style={{ borderColor: isHighlighted || isLocked ? baseColor : borderColor }}
     >
       <LinearGradient

@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import { usePalette } from './usePalette';
 import { VoicingPickerSheet } from '../../components/voicing/VoicingPickerSheet';
 import { isVoicingLocked } from '../../entitlement/locks';
+import { useAssignPadVoicing } from '../../hooks/useAssignPadVoicing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsPro, useSettings, useStores } from '../../hooks/useStores';
+import { useIsPro, useSettings } from '../../hooks/useStores';
 import { suggestPaletteVoicings } from '../../music/chordSuggestions';
-import { getChordColor } from '../../theme/chordColors';
 import type { Voicing } from '../../types/voicing';
 
 interface PadVoicingPickerProps {
@@ -19,7 +19,7 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
   const palette = usePalette();
   const isPro = useIsPro();
   const instrument = useSettings((state) => state.jamInstrument);
-  const { addPad, replacePadVoicing } = useStores().padStore.getState();
+  const assignPadVoicing = useAssignPadVoicing();
   const { runAction } = useAsyncAction();
   const replacedPad = palette.find((pad) => pad.slot === slot);
 
@@ -37,16 +37,9 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
     };
   }, [palette, slot, isPro]);
 
-  function savePad({ id: voicingId, root }: Voicing): Promise<void> {
-    const color = getChordColor(root);
-    if (!replacedPad) return addPad({ voicingId, color }, slot);
-    const hasCustomColor = replacedPad.color !== getChordColor(replacedPad.voicing.root);
-    return replacePadVoicing(replacedPad.id, voicingId, hasCustomColor ? replacedPad.color : color);
-  }
-
   function selectVoicing(voicing: Voicing): void {
     void runAction("Couldn't save the pad", async () => {
-      await savePad(voicing);
+      await assignPadVoicing(slot, voicing);
       onClose();
     });
   }

@@ -11,7 +11,12 @@ async function connectStores(ports: MidiPort[]) {
   const midiOut = createFakeMidiOut();
   const keyValueStorage = createFakeKeyValueStorage();
   const settingsStore = await loadSettingsStore(keyValueStorage, jest.fn());
-  const midiOutputStore = createMidiOutputStore({ midiOut, keyValueStorage, onOutputLost: jest.fn(), onStorageError: jest.fn() });
+  const midiOutputStore = createMidiOutputStore({
+    midiOut,
+    keyValueStorage,
+    onOutputLost: jest.fn(),
+    onStorageError: jest.fn(),
+  });
   const setMidiRouting = jest.fn();
   const onEvent = jest.fn();
   connectMidiRouting({ midiOutputStore, settingsStore, playback: { setMidiRouting }, onEvent });

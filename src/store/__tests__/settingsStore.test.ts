@@ -9,14 +9,27 @@ async function loadStore(storedText?: string) {
 }
 
 describe('loadSettingsStore', () => {
-  it.each([undefined, '{"jamTempo":', 'null', '[]'])('uses the defaults for stored text %p', async (storedText) => {
-    const { store } = await loadStore(storedText);
-    expect(store.getState()).toMatchObject({ jamTempo: 120, jamStrumFeelId: 'up', isTourCompleted: false });
-  });
+  it.each([undefined, '{"jamTempo":', 'null', '[]'])(
+    'uses the defaults for stored text %p',
+    async (storedText) => {
+      const { store } = await loadStore(storedText);
+      expect(store.getState()).toMatchObject({
+        jamTempo: 120,
+        jamStrumFeelId: 'up',
+        isTourCompleted: false,
+      });
+    },
+  );
 
   it('resets only the invalid fields', async () => {
-    const { store } = await loadStore('{"jamTempo":999,"jamStrumFeelId":"x","jamInstrument":"guitar"}');
-    expect(store.getState()).toMatchObject({ jamTempo: 120, jamStrumFeelId: 'up', jamInstrument: 'guitar' });
+    const { store } = await loadStore(
+      '{"jamTempo":999,"jamStrumFeelId":"x","jamInstrument":"guitar"}',
+    );
+    expect(store.getState()).toMatchObject({
+      jamTempo: 120,
+      jamStrumFeelId: 'up',
+      jamInstrument: 'guitar',
+    });
   });
 });
 

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, launchApp, pressButton, pressControl, restartApp } from '../../../../test/support/app';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '../../../../test/support/app';
 import { PAD_HEIGHT, tapPad } from '../../../../test/support/pads';
 import { buildSong } from '../../../../test/support/songBuilders';
 import type { Services } from '../../../services/services';
@@ -52,7 +59,11 @@ describe('a typed tempo', () => {
 describe('saving the pad press history', () => {
   /** Plays C at full velocity and, about two beats later, G at the lowest. */
   async function playTwoChords(songs: Song[] = []) {
-    const services = await launchApp({ songs, padVoicingIds: ['c-major-close', 'g-major-close'], settings: { jamTempo: 60 } });
+    const services = await launchApp({
+      songs,
+      padVoicingIds: ['c-major-close', 'g-major-close'],
+      settings: { jamTempo: 60 },
+    });
     await tapPad(0, 0);
     await advanceTime(1800);
     await tapPad(1, PAD_HEIGHT);

@@ -2,8 +2,22 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { USB_PORT } from '../../../../test/midi.fake';
-import { advanceTime, launchApp, openTab, pressButton, pressControl, runAndSettle } from '../../../../test/support/app';
-import { emitPadTouch, listPadLabels, longPressPad, pressPad, releasePad, tapPad } from '../../../../test/support/pads';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../../test/support/app';
+import {
+  emitPadTouch,
+  listPadLabels,
+  longPressPad,
+  pressPad,
+  releasePad,
+  tapPad,
+} from '../../../../test/support/pads';
 import { buyPlan } from '../../../../test/support/paywall';
 import { createTestServices } from '../../../../test/support/testServices';
 import { writeOutputSettings } from '../../../store/midiOutputSettings';
@@ -12,9 +26,15 @@ const padVoicingIds = ['c-major-close', 'd-minor-close'];
 
 async function launchWithMidi({ isSustainEnabled = false, clockOut = false } = {}) {
   const services = createTestServices();
-  await writeOutputSettings(services.keyValueStorage, { [USB_PORT.id]: { channel: 1, clockOut, enabled: true } });
+  await writeOutputSettings(services.keyValueStorage, {
+    [USB_PORT.id]: { channel: 1, clockOut, enabled: true },
+  });
   services.midiOut.connectOutput(USB_PORT);
-  await launchApp({ services, padVoicingIds, settings: { isSustainEnabled, hasAutoEnabledSustain: true } });
+  await launchApp({
+    services,
+    padVoicingIds,
+    settings: { isSustainEnabled, hasAutoEnabledSustain: true },
+  });
   const listSoundingNotes = () => services.midiOut.getSoundingNotes().map(({ note }) => note);
   return { ...services, listSoundingNotes };
 }
@@ -24,7 +44,9 @@ function getPad(name: string) {
 }
 
 function sendAccessibilityAction(name: string, actionName: string) {
-  return runAndSettle(() => fireEvent(getPad(name), 'accessibilityAction', { nativeEvent: { actionName } }));
+  return runAndSettle(() =>
+    fireEvent(getPad(name), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }
 
 describe('a press on an idle, loaded pad', () => {
