@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { useChordTint } from '../../hooks/useChordTint';
@@ -16,12 +16,15 @@ interface PadFaceProps {
   isLocked?: boolean;
 }
 
+/** Below this window side, even a tablet's pads are too small for the large type. */
+const LARGE_TYPE_MIN_WINDOW_SIDE = 740;
+
 /** A phone pad is about 76 pt wide, so a longer name gets smaller type before it wraps. */
-function getNameClassName({ length }: string): string {
-  if (length <= 3) return 'text-[24px] tablet:text-[38px]';
-  if (length <= 5) return 'text-[18px] tablet:text-[34px]';
-  if (length <= 7) return 'text-[14px] tablet:text-[28px]';
-  return 'text-[12px] tablet:text-[20px]';
+function getNameClassName({ length }: string, isLarge: boolean): string {
+  if (length <= 3) return isLarge ? 'text-[34px]' : 'text-[24px]';
+  if (length <= 5) return isLarge ? 'text-[34px]' : 'text-[18px]';
+  if (length <= 7) return isLarge ? 'text-[28px]' : 'text-[14px]';
+  return isLarge ? 'text-[22px]' : 'text-[12px]';
 }
 
 /** Fills its parent. The gradient is strongest at the top, where a touch is loudest. */
@@ -32,6 +35,8 @@ export function PadFace({
   isLocked = false,
 }: PadFaceProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const isLarge = Math.min(width, height) >= LARGE_TYPE_MIN_WINDOW_SIDE;
   const baseColor = isLocked ? colors.border : color;
   const { borderColor } = useChordTint(baseColor);
   const topColor = blendColors(baseColor, colors.surface, isDark ? 0.32 : 0.5);
@@ -39,7 +44,7 @@ export function PadFace({
 
   return (
     <View
-      className="flex-1 justify-end overflow-hidden rounded-pad border py-2.5 pl-2 pr-0.5 tablet:py-4 tablet:pl-4 tablet:pr-2"
+      className={`flex-1 justify-end overflow-hidden rounded-pad border pt-1 ${isLarge ? 'pb-3.5 pl-4 pr-2' : 'pb-2.5 pl-2 pr-0.5'}`}
       style={{ borderColor: isHighlighted || isLocked ? baseColor : borderColor }}
     >
       <LinearGradient
@@ -53,8 +58,9 @@ export function PadFace({
       )}
       <Text
         numberOfLines={4}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        className={`font-extrabold tracking-[-0.3px] ${getNameClassName(voicing.name)}`}
+        className={`shrink font-extrabold tracking-[-0.3px] ${getNameClassName(voicing.name, isLarge)}`}
         style={{
           color: isHighlighted ? ON_CHORD_COLOR : colors[isLocked ? 'secondary' : 'primary'],
         }}
@@ -65,7 +71,7 @@ export function PadFace({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.4}
-        className="text-[11px] font-semibold tablet:text-[15px]"
+        className={`font-semibold ${isLarge ? 'text-[15px]' : 'text-[11px]'}`}
         style={{ color: isHighlighted ? ON_CHORD_COLOR : colors.secondary }}
       >
         {isLocked ? 'Needs Pro' : voicing.mood}
