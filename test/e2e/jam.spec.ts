@@ -7,32 +7,33 @@ async function applySunnyTemplate(page: Page) {
   await pressButton(page, 'Use Sunny');
 }
 
-/** Returns a function that counts the audio elements that have started to play. */
-async function trackAudioStarts(page: Page) {
-  let startCount = 0;
-  await page.exposeFunction('reportAudioStart', () => (startCount += 1));
+/** Returns a getter for the furthest position, in seconds, that a sound started later reaches. */
+async function trackAudioPosition(page: Page) {
+  let maxPositionSeconds = 0;
+  await page.exposeFunction('reportAudioPosition', (positionSeconds: number) => {
+    maxPositionSeconds = Math.max(maxPositionSeconds, positionSeconds);
+  });
   await page.evaluate(() => {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      return play.call(this).then(Reflect.get(window, 'reportAudioStart'));
+      this.addEventListener('timeupdate', () => Reflect.get(window, 'reportAudioPosition')(this.currentTime));
+      return play.call(this);
     };
   });
-  return () => startCount;
+  return () => maxPositionSeconds;
 }
 
 test('a chord from the Factory becomes a pad that plays', async ({ page }) => {
-  // Without sustain, the chord's bar can end before a cold preview has served the samples.
-  await openPreview(page, { settings: { isSustainEnabled: true } });
+  await openPreview(page, { settings: { jamTempo: 60 } });
   await openTab(page, 'Chord Factory');
   await pressButton(page, 'Add Cm, close');
   await pressButton(page, 'Add to Jam');
   await openTab(page, 'Jam');
-  const getAudioStartCount = await trackAudioStarts(page);
+  const getPositionSeconds = await trackAudioPosition(page);
 
-  await getControl(page, 'button', 'Cm pad').hover();
-  await page.mouse.down();
+  await pressButton(page, 'Cm pad');
 
-  await expect.poll(getAudioStartCount).toBeGreaterThan(0);
+  await expect.poll(getPositionSeconds).toBeGreaterThan(1);
 });
 
 test('the chords just played become a song', async ({ page }) => {

@@ -19,6 +19,7 @@ interface PlayablePadProps {
 export function PlayablePad({ pad, actions, onEdit }: PlayablePadProps): ReactElement {
   const isSustainEnabled = useSettings((state) => state.isSustainEnabled);
   const padHeight = useSharedValue(1);
+  const isPressed = useSharedValue(false);
   const highlightOpacity = useSharedValue(0);
   const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
@@ -29,6 +30,7 @@ export function PlayablePad({ pad, actions, onEdit }: PlayablePadProps): ReactEl
   const gesture = createPadGesture({
     testId,
     padHeight,
+    isPressed,
     highlightOpacity,
     isLongPressEnabled: !isSustainEnabled,
     onPress: (touch) => actions.pressPad(pad, touch),

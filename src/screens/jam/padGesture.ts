@@ -10,6 +10,7 @@ const UNREACHABLE_PAN_DISTANCE = 10_000;
 interface PadGestureOptions {
   testId: string;
   padHeight: SharedValue<number>;
+  isPressed: SharedValue<boolean>;
   highlightOpacity: SharedValue<number>;
   isLongPressEnabled: boolean;
   onPress: (touch: PadTouch) => void;
@@ -22,6 +23,7 @@ interface PadGestureOptions {
 export function createPadGesture({
   testId,
   padHeight,
+  isPressed,
   highlightOpacity,
   isLongPressEnabled,
   onPress,
@@ -32,11 +34,16 @@ export function createPadGesture({
   function startPress(y: number, pressure: number | null): void {
     'worklet';
     scheduleOnRN(onPress, { heightRatio: 1 - y / padHeight.get(), pressure });
+    isPressed.set(true);
     highlightOpacity.set(1);
   }
 
-  function fadeHighlight(): void {
+  /** A press ends once: finishing the gesture can report the lifted touch again, as cancelled. */
+  function endPress(onEnd: () => void): void {
     'worklet';
+    if (!isPressed.get()) return;
+    scheduleOnRN(onEnd);
+    isPressed.set(false);
     highlightOpacity.set(withTiming(0, { duration: HIGHLIGHT_FADE_MS }));
   }
 
@@ -48,14 +55,10 @@ export function createPadGesture({
     })
     .onTouchesUp(({ numberOfTouches }, manager) => {
       if (numberOfTouches > 0) return;
-      scheduleOnRN(onRelease);
-      fadeHighlight();
+      endPress(onRelease);
       manager.fail();
     })
-    .onTouchesCancelled(() => {
-      scheduleOnRN(onCancel);
-      fadeHighlight();
-    });
+    .onTouchesCancelled(() => endPress(onCancel));
 
   // Only a pan reports pressure. It begins on contact and never activates.
   const stylusGesture = Gesture.Pan()

@@ -102,6 +102,13 @@ describe('without sustain', () => {
     expect(listSoundingNotes()).toEqual([60, 64, 67]);
   });
 
+  it('ignores a cancellation that follows touch-up', async () => {
+    const { listSoundingNotes } = await launchWithMidi();
+    await tapPad(0);
+    await runAndSettle(() => emitPadTouch(0, 'cancelled'));
+    expect(listSoundingNotes()).toEqual([60, 64, 67]);
+  });
+
   it('ends the chord of a cancelled touch', async () => {
     const { listSoundingNotes } = await launchWithMidi();
     await pressPad(0);
