@@ -16,7 +16,9 @@ async function trackAudioPosition(page: Page) {
   await page.evaluate(() => {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      this.addEventListener('timeupdate', () => Reflect.get(window, 'reportAudioPosition')(this.currentTime));
+      this.addEventListener('timeupdate', () =>
+        Reflect.get(window, 'reportAudioPosition')(this.currentTime),
+      );
       return play.call(this);
     };
   });

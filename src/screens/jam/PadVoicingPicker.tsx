@@ -3,10 +3,11 @@ import { type ReactElement, useMemo } from 'react';
 import { usePalette } from './usePalette';
 import { VoicingPickerSheet } from '../../components/voicing/VoicingPickerSheet';
 import { isVoicingLocked } from '../../entitlement/locks';
-import { useAssignPadVoicing } from '../../hooks/useAssignPadVoicing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsPro, useSettings } from '../../hooks/useStores';
+import { useIsPro, useSettings, useStores } from '../../hooks/useStores';
 import { suggestPaletteVoicings } from '../../music/chordSuggestions';
+import { getChordColor } from '../../theme/chordColors';
+import { getReplacementPadColor } from '../../theme/padColor';
 import type { Voicing } from '../../types/voicing';
 
 interface PadVoicingPickerProps {
@@ -19,7 +20,7 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
   const palette = usePalette();
   const isPro = useIsPro();
   const instrument = useSettings((state) => state.jamInstrument);
-  const assignPadVoicing = useAssignPadVoicing();
+  const { addPad, replacePadVoicing } = useStores().padStore.getState();
   const { runAction } = useAsyncAction();
   const replacedPad = palette.find((pad) => pad.slot === slot);
 
@@ -37,9 +38,15 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
     };
   }, [palette, slot, isPro]);
 
+  function savePad({ id: voicingId, root }: Voicing): Promise<void> {
+    if (!replacedPad) return addPad({ voicingId, color: getChordColor(root) }, slot);
+    const color = getReplacementPadColor(replacedPad.color, replacedPad.voicing.root, root);
+    return replacePadVoicing(replacedPad.id, voicingId, color);
+  }
+
   function selectVoicing(voicing: Voicing): void {
     void runAction("Couldn't save the pad", async () => {
-      await assignPadVoicing(slot, voicing);
+      await savePad(voicing);
       onClose();
     });
   }
