@@ -7,6 +7,7 @@ import { ConnectionGuide } from './midiConnections/ConnectionGuide';
 import { MidiStatusCard } from './midiConnections/MidiStatusCard';
 import { OutputSection } from './midiConnections/OutputSection';
 import { RoutingSection } from './midiConnections/RoutingSection';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
@@ -29,7 +30,12 @@ export function MidiConnectionsScreen(): ReactElement {
               <OutputSection kind="bluetooth">
                 <BluetoothPairingRows />
               </OutputSection>
-              <OutputSection kind="virtual" />
+              <OutputSection kind="virtual">
+                <AppText variant="caption" tone="secondary" className="px-1">
+                  To play another app on this device, switch on Chordlark and choose it as the MIDI
+                  input there. If that app is also listed here, use only one of the two.
+                </AppText>
+              </OutputSection>
             </View>
             <View className="gap-6 tablet:flex-1">
               <RoutingSection />

@@ -31,9 +31,10 @@ export function BluetoothDeviceList(): ReactElement | null {
       </RowGroup>
     );
   }
+  // The sheet grows upwards, so with the newest device first no row moves under a finger.
   return (
     <RowGroup>
-      {devices.map((device) => (
+      {[...devices].reverse().map((device) => (
         <ActionRow
           key={device.address}
           {...getRowContent(device)}

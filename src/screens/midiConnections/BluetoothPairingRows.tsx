@@ -27,7 +27,7 @@ export function BluetoothPairingRows(): ReactElement {
       <ActionRow
         icon="bluetooth-connect"
         title="Find a Bluetooth device"
-        description="Pair it here, not in the system's Bluetooth settings"
+        description="Pair it here, not in system settings"
         trailingIcon="chevron-right"
         isDisabled={isAwaitingSystemScreen}
         onPress={() => startPairingAs('central')}

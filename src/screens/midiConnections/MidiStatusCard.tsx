@@ -38,7 +38,7 @@ export function MidiStatusCard(): ReactElement {
           </AppText>
           <AppText variant="caption" tone="secondary">
             {hasActiveOutput
-              ? 'Your pads and songs go out as you play them.'
+              ? 'Pads and songs go out as you play.'
               : 'Connect a computer or an instrument to play it from your pads and songs.'}
           </AppText>
         </View>

@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ChannelSheet } from './ChannelSheet';
 import { describePartChannels } from './channelText';
 import { ActionRow } from '../../components/ActionRow';
+import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useMidiOutputs } from '../../hooks/useStores';
@@ -37,12 +40,10 @@ export function OutputCard({ output, icon }: OutputCardProps): ReactElement {
         onChange={(enabled) => void updateOutput(output.id, { enabled })}
       />
       {output.status === 'failed' && (
-        <ActionRow
-          icon="refresh"
-          title="Try again"
-          description="Another app may be using this output. Close that app first."
-          onPress={() => void retryOutput(output.id)}
-        />
+        <View className="gap-2 bg-surface p-3.5 tablet:px-5">
+          <Notice isError message="Another app may be using this output. Close that app first." />
+          <Button label="Try again" icon="refresh" onPress={() => void retryOutput(output.id)} />
+        </View>
       )}
       {output.status === 'open' && (
         <>

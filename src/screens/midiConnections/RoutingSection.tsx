@@ -47,7 +47,7 @@ export function RoutingSection(): ReactElement {
           <RowContent
             icon="timer-outline"
             title="Timing offset"
-            description="Sends songs and clock earlier or later, to line up with this device's sound. Pads always go out at once."
+            description="Lines songs and clock up with this device's sound. Pads always go out at once."
           />
           <View className="px-3.5 pb-3.5 tablet:px-5">
             <Stepper

@@ -48,7 +48,7 @@ export const IOS_STEPS: StepsByHostSystem = {
 };
 
 const ANDROID_USB_STEPS: ConnectionSteps = {
-  limitation: 'Some makers leave the MIDI choice out.',
+  limitation: "Some Android devices don't offer MIDI in step 2.",
   steps: [
     'Plug this device into the computer.',
     'Tap the USB notification and choose MIDI.',

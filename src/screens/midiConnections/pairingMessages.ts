@@ -54,7 +54,7 @@ export const PAIRING_MESSAGES: Record<ActivePairingStatus, PairingMessage> = {
   connected: {
     icon: 'check',
     title: 'Connected',
-    detail: "It's now listed under Bluetooth, with its channel and clock.",
+    detail: "You'll find its settings under Bluetooth.",
     primaryAction: 'finish',
   },
   connectionFailed: {
