@@ -19,7 +19,7 @@ export interface TourClip {
 
 export const TOUR_CLIPS: readonly TourClip[] = [
   {
-    title: 'Play chords with one finger',
+    title: 'Tap a pad, play a chord',
     caption: 'Every pad is a whole chord. Tap near the top to play louder, lower down for softer.',
     song: PADS_SONG,
     stillFrameIndex: 4,

@@ -5,18 +5,13 @@ import { PianoRoll } from './PianoRoll';
 import { PlayheadLine } from './PlayheadLine';
 import { TouchIndicator } from './TouchIndicator';
 import { AppText } from '../../../components/AppText';
+import { EXPORT_FORMATS } from '../../../components/export/exportFormats';
 import { Icon } from '../../../components/Icon';
 import { RowContent } from '../../../components/RowContent';
 import { RowGroup } from '../../../components/RowGroup';
 import { CHORD_COLORS } from '../../../theme/chordColors';
 import type { Part } from '../../../types/arrangement';
 import type { ClipProps } from '../clipTimeline';
-
-const EXPORT_FORMATS = [
-  { icon: 'midi-port', title: 'MIDI file' },
-  { icon: 'waveform', title: 'Audio file' },
-  { icon: 'text-box-outline', title: 'Chord sheet' },
-] as const;
 
 const TRACKS: { part: Part; label: string; color: string }[] = [
   { part: 'chords', label: 'Chords', color: CHORD_COLORS[0] },
@@ -68,7 +63,7 @@ export function ExportClip({ timeline, frameIndex }: ClipProps): ReactElement {
     <View className="gap-3">
       <MidiFileCard timeline={timeline} frameIndex={frameIndex} />
       <RowGroup>
-        {EXPORT_FORMATS.map(({ icon, title }, formatIndex) => (
+        {Object.values(EXPORT_FORMATS).map(({ icon, title }, formatIndex) => (
           <RowContent key={title} icon={icon} title={title}>
             <View className="mr-2 items-center justify-center">
               {formatIndex < exportedCount ? (
