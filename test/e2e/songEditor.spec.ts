@@ -41,7 +41,7 @@ async function dragItem(page, source, destination) {
 async function reloadSong(page) {
   await page.reload();
   await openTab(page, 'Song');
-  await page.getByText('New song', { exact: true }).click();
+  await page.getByText(/^2 sections/).click();
 }
 
 test.beforeEach(async ({ page }) => {

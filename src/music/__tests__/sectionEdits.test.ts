@@ -13,6 +13,7 @@ import {
   moveSection,
   removeSection,
   renameSection,
+  restoreSection,
   updateSection,
 } from '../sectionEdits';
 import { SongLimitError } from '../songLimits';
@@ -131,4 +132,10 @@ it.each([
   ['applyFeelToSection', () => applyFeelToSection(song, 'verse', buildCard())],
 ])('%s returns the same song for a no-op', (_name, applyEdit) => {
   expect(applyEdit()).toBe(song);
+});
+
+describe('restoreSection', () => {
+  it('changes nothing when an undo has already restored the section', () => {
+    expect(restoreSection(song, song.sections[0], 0)).toBe(song);
+  });
 });

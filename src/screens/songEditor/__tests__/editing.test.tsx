@@ -113,6 +113,16 @@ describe('sections', () => {
     expect(listCardNames()).toEqual(['C', 'F', 'G']);
   });
 
+  it('puts a deleted section back from its toast and keeps later edits', async () => {
+    await launchEditor(buildTwoSectionSong());
+    await pressButton('A, section options');
+    await pressButton('Delete');
+    await pressButton('Add section');
+    await pressButton('Add Bridge');
+    await pressButton('Put back');
+    expect(listSectionLabels()).toEqual(['A', 'Chorus', 'Bridge']);
+  });
+
   it('moves a section with an accessibility action', async () => {
     await launchEditor(buildTwoSectionSong());
     await runAccessibilityAction('Section A', 'moveLater');

@@ -4,7 +4,7 @@ export const PAGER_MARGIN = 16;
 export const PANEL_GAP = 8;
 /** The strip of the next panel that shows that the row scrolls. */
 const NEXT_PANEL_VISIBLE_WIDTH = 12;
-const MIN_PANEL_WIDTH = 360;
+const MIN_PANEL_WIDTH = 340;
 /** Two or four columns keep four-bar phrases aligned. Widths are at 100% font scale. */
 const COLUMN_BREAKPOINTS = [
   { minPanelWidth: 680, columnCount: 4 },
