@@ -37,7 +37,7 @@ export function ChordCardFace({
 
   return (
     <View
-      className="overflow-hidden rounded-card px-3 pb-3 pt-2.5 tablet:p-4"
+      className="overflow-hidden rounded-card px-3 pb-3 pt-2.5 tablet:py-4"
       style={{ backgroundColor: isPlaying ? playingColor : backgroundColor }}
     >
       <View

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppStores } from '../../store/appStores';
@@ -14,8 +13,6 @@ interface ViewportState {
   /** Moves the cursor to the start of the section and shows it. */
   selectSection(sectionId: string): void;
   startFollowing(): void;
-  /** For Play. Does nothing under a screen reader, whose focus a moving view would lose. */
-  startFollowingByDefault(): Promise<void>;
   stopFollowing(): void;
 }
 
@@ -23,7 +20,7 @@ interface ViewportState {
 export type ViewportStore = StoreApi<ViewportState>;
 
 export function createViewportStore({ songEditorStore, playbackStore }: AppStores): ViewportStore {
-  return createStore<ViewportState>((set, get) => ({
+  return createStore<ViewportState>((set) => ({
     target: null,
     isFollowingPlayhead: false,
     showSection: (sectionId) => set({ target: { sectionId, cardId: null } }),
@@ -36,9 +33,6 @@ export function createViewportStore({ songEditorStore, playbackStore }: AppStore
       const { sectionId, cardId } = playbackStore.getState();
       set({ isFollowingPlayhead: true });
       if (sectionId !== null) set({ target: { sectionId, cardId } });
-    },
-    async startFollowingByDefault() {
-      if (!(await AccessibilityInfo.isScreenReaderEnabled())) get().startFollowing();
     },
     stopFollowing: () => set({ isFollowingPlayhead: false }),
   }));

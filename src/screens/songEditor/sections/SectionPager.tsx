@@ -8,7 +8,8 @@ import { usePagerScroll } from './usePagerScroll';
 import type { Section } from '../../../types/song';
 import type { ViewportStore } from '../viewportStore';
 
-const CONTENT_STYLE = { paddingLeft: PAGER_MARGIN, paddingRight: PAGER_MARGIN - PANEL_GAP };
+/** The last cell holds the trailing margin, because `scrollToIndex` ignores trailing padding. */
+const CONTENT_STYLE = { paddingLeft: PAGER_MARGIN };
 
 interface SectionPagerProps {
   sections: Section[];
@@ -36,20 +37,23 @@ export function SectionPager({
   );
 
   const renderPanel = useCallback<ListRenderItem<Section>>(
-    ({ item }) => (
-      <View style={{ width: layout.snapInterval, height, paddingRight: PANEL_GAP }}>
-        {/* The key keeps a recycled cell from inheriting a page, a scroll offset or a sheet. */}
-        <SectionPanel
-          key={item.id}
-          section={item}
-          beatsPerBar={beatsPerBar}
-          columnCount={getCardColumnCount(layout.panelWidth, fontScale)}
-          viewportStore={viewportStore}
-          onOpenCard={onOpenCard}
-        />
-      </View>
-    ),
-    [layout, height, beatsPerBar, fontScale, viewportStore, onOpenCard],
+    ({ item, index }) => {
+      const paddingRight = index === sections.length - 1 ? PAGER_MARGIN : PANEL_GAP;
+      return (
+        <View style={{ width: layout.panelWidth + paddingRight, height, paddingRight }}>
+          {/* The key keeps a recycled cell from inheriting a page, a scroll offset or a sheet. */}
+          <SectionPanel
+            key={item.id}
+            section={item}
+            beatsPerBar={beatsPerBar}
+            columnCount={getCardColumnCount(layout.panelWidth, fontScale)}
+            viewportStore={viewportStore}
+            onOpenCard={onOpenCard}
+          />
+        </View>
+      );
+    },
+    [sections.length, layout, height, beatsPerBar, fontScale, viewportStore, onOpenCard],
   );
 
   return (

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { MeterSheet } from './MeterSheet';
 import { PlayStopButton } from './PlayStopButton';
 import { PositionButton } from './PositionButton';
+import { SongProgress } from './SongProgress';
 import { SongTempoSheet } from './SongTempoSheet';
 import { TransportButton } from './TransportButton';
 import { IconButton } from '../../../components/IconButton';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useSongEditor, useStores } from '../../../hooks/useStores';
 import { formatMeter } from '../../../music/timing';
 import { showToast } from '../../../services/toast';
@@ -27,7 +29,8 @@ export function TransportBar({
   viewportStore,
 }: TransportBarProps): ReactElement {
   const stores = useStores();
-  const { showSection, startFollowingByDefault } = viewportStore.getState();
+  const { showSection, startFollowing } = viewportStore.getState();
+  const isTablet = useIsTablet();
   const isLooping = useSongEditor((state) => state.loopedSectionId !== null);
   const setLoopedSectionId = useSongEditor((state) => state.setLoopedSectionId);
   const setCursor = useSongEditor((state) => state.setCursor);
@@ -41,7 +44,7 @@ export function TransportBar({
       return;
     }
     playOpenSong(stores);
-    void startFollowingByDefault();
+    startFollowing();
   }
 
   function returnToStart(): void {
@@ -49,14 +52,14 @@ export function TransportBar({
     setCursor(null);
     if (stores.playbackStore.getState().status !== 'stopped') playOpenSong(stores);
     if (firstSection) showSection(firstSection.id);
-    void startFollowingByDefault();
+    startFollowing();
   }
 
   return (
     <View className="flex-row items-center gap-1.5 px-4 py-2 tablet:gap-3 tablet:py-4">
       <PlayStopButton onPlay={playSong} />
       <PositionButton song={song} onReturnToStart={returnToStart} />
-      <View className="grow">
+      <View className="grow flex-row items-center">
         <IconButton
           icon="repeat"
           accessibilityLabel="Loop section"
@@ -64,6 +67,7 @@ export function TransportBar({
           isDisabled={!isLooping && loopableSectionId === null}
           onPress={() => setLoopedSectionId(isLooping ? null : loopableSectionId)}
         />
+        {isTablet && <SongProgress song={song} />}
       </View>
       <TransportButton
         accessibilityLabel="Tempo"
