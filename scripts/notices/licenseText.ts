@@ -11,11 +11,15 @@ export interface LicenseText {
   paragraphs: string[];
 }
 
-/** Joins hard-wrapped lines, so that the text wraps at the screen's width. */
+/** Prose must wrap at the screen's width. A list of copyright holders keeps its line breaks. */
+function joinWrappedLines(paragraph: string): string {
+  return paragraph.includes('©') ? paragraph : paragraph.replace(/\s+/g, ' ');
+}
+
 export function splitParagraphs(text: string): string[] {
   return text
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .map((paragraph) => joinWrappedLines(paragraph).trim())
     .filter((paragraph) => /\w/.test(paragraph));
 }
 

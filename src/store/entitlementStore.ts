@@ -54,7 +54,8 @@ export async function loadEntitlementStore({
   billing,
   secureStorage,
 }: Pick<Services, 'billing' | 'secureStorage'>): Promise<StoreApi<EntitlementState>> {
-  let purchaseRevision = 0;
+  let nextSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 
   const store = createStore<EntitlementState>((set) => ({
@@ -64,7 +65,7 @@ export async function loadEntitlementStore({
     setPendingAction: (pendingAction) => set({ pendingAction }),
     refreshEntitlement,
     buyPlan: (planId) => billing.buy(planId).then(applyPurchase),
-    restorePurchases: () => billing.restore().then(applyPurchase),
+    restorePurchases: () => runQuery(() => billing.restore()),
   }));
 
   function setEntitlement(entitlement: Entitlement | null, isPro: boolean): void {
@@ -80,22 +81,27 @@ export async function loadEntitlementStore({
   }
 
   /** The only path that writes the cache, so a read error or an outage cannot overwrite it. */
-  function applyConfirmedEntitlement(entitlement: Entitlement): void {
+  function applyConfirmedEntitlement(entitlement: Entitlement, sequenceNumber: number): void {
+    if (sequenceNumber < appliedSequenceNumber) return;
+    appliedSequenceNumber = sequenceNumber;
     setEntitlement(entitlement, entitlement.pro);
     void runWithRetries(writeCache);
   }
 
+  /** A purchase is numbered when it completes, so it supersedes every query in progress. */
   function applyPurchase(entitlement: Entitlement): void {
-    purchaseRevision += 1;
-    applyConfirmedEntitlement(entitlement);
+    applyConfirmedEntitlement(entitlement, nextSequenceNumber++);
+  }
+
+  /** A query is numbered when it starts, so a slow response cannot replace a newer one. */
+  async function runQuery(sendQuery: () => Promise<Entitlement>): Promise<void> {
+    const sequenceNumber = nextSequenceNumber++;
+    applyConfirmedEntitlement(await sendQuery(), sequenceNumber);
   }
 
   async function refreshEntitlement(): Promise<void> {
-    const revisionAtRequest = purchaseRevision;
     try {
-      const entitlement = await billing.getEntitlement();
-      // The response is stale if a purchase completed after the request was sent.
-      if (purchaseRevision === revisionAtRequest) applyConfirmedEntitlement(entitlement);
+      await runQuery(() => billing.getEntitlement());
     } catch {
       applyCachedEntitlement(store.getState().entitlement);
     }

@@ -79,7 +79,7 @@ export function PlanPicker({
         onPress={() => onBuy(selectedOffer.planId)}
       />
       <AppText variant="caption" tone="secondary" className="text-center">
-        {describeRenewal(selectedOffer)}
+        {describeRenewal(selectedOffer, isSubscriber)}
       </AppText>
     </View>
   );

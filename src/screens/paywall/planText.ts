@@ -22,8 +22,12 @@ export function getBuyLabel({ planId, isTrialEligible }: Offer): string {
   return isTrialEligible ? `${label} · first ${TRIAL_LABEL}` : label;
 }
 
-export function describeRenewal(offer: Offer): string {
-  return offer.planId === 'lifetime'
-    ? `${describeCost(offer)}. Pro is yours to keep, with no subscription and nothing to cancel.`
-    : `${describeCost(offer)}. Renews automatically until you cancel in your store account.`;
+export function describeRenewal(offer: Offer, isSubscriber: boolean): string {
+  const cost = describeCost(offer);
+  if (offer.planId !== 'lifetime') {
+    return `${cost}. Renews automatically until you cancel in your store account.`;
+  }
+  return isSubscriber
+    ? `${cost}. Your subscription carries on until you cancel it in your store account.`
+    : `${cost}. Pro is yours to keep, with no subscription and nothing to cancel.`;
 }

@@ -92,8 +92,8 @@ async function purchaseProduct(product: ProductOrSubscription): Promise<Purchase
     const result = await requestPurchase(createPurchaseRequest(product));
     return result ? [result].flat() : [];
   } catch (error) {
-    if (isAlreadyOwnedError(error)) return getAvailablePurchases();
-    throw error;
+    if (!isAlreadyOwnedError(error)) throw error;
+    return (await getAvailablePurchases()).filter(({ productId }) => productId === product.id);
   }
 }
 

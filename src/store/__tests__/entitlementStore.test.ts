@@ -31,6 +31,13 @@ async function readCachedSource({ secureStorage }) {
   return JSON.parse(await secureStorage.getItem(ENTITLEMENT_STORAGE_KEY)).source;
 }
 
+function delayFreeResponse(billing, delayMs: number) {
+  const response = new Promise((resolve) =>
+    setTimeout(resolve, delayMs, createFakeEntitlement('none')),
+  );
+  jest.spyOn(billing, 'getEntitlement').mockReturnValueOnce(response);
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-10T00:00:00Z') });
 });
@@ -87,13 +94,20 @@ describe('while the app store is reachable', () => {
     expect(store.getState().isPro).toBe(false);
   });
 
+  it('ignores a refresh that responds after a newer refresh', async () => {
+    const services = await createServices();
+    await services.billing.setPurchase('lifetime');
+    delayFreeResponse(services.billing, 5000);
+    const store = await loadEntitlementStore(services);
+    void store.getState().refreshEntitlement();
+    void store.getState().refreshEntitlement();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(store.getState().isPro).toBe(true);
+  });
+
   it('ignores a refresh that was requested before a purchase completed', async () => {
     const services = await createServices();
-    jest
-      .spyOn(services.billing, 'getEntitlement')
-      .mockReturnValue(
-        new Promise((resolve) => setTimeout(resolve, 5000, createFakeEntitlement('none'))),
-      );
+    delayFreeResponse(services.billing, 5000);
     const store = await loadEntitlementStore(services);
     void store.getState().refreshEntitlement();
     await settleRequest(store.getState().buyPlan('lifetime'));

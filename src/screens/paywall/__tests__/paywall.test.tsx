@@ -162,6 +162,10 @@ describe('for a subscriber', () => {
     expect(listPlanLabels()).toEqual(['Lifetime, $69.99 once']);
   });
 
+  it('states before the purchase that Lifetime does not end the subscription', () => {
+    expect(screen.getByText(/Your subscription carries on until you cancel/)).toBeOnTheScreen();
+  });
+
   it('asks for the subscription to be cancelled after a Lifetime purchase', async () => {
     await buyPlan('Lifetime');
     expect(screen.getByText('Now cancel your subscription')).toBeOnTheScreen();
