@@ -6,7 +6,7 @@ import { OptionTile } from '../../../components/sound/OptionTile';
 import { type PianoRoll, PianoRollDrawing } from '../../../components/sound/PianoRollDrawing';
 import { BASS_PATTERNS, type BassPattern } from '../../../types/song';
 
-export const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
+const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
   root: 'Root',
   rootFifth: 'Root + fifth',
   walk: 'Walk',

@@ -13,8 +13,6 @@ import type { BassPattern, Section } from '../../../types/song';
 import { MutedNotice } from '../MutedNotice';
 import { useSongPreview } from '../useSongPreview';
 
-export { BASS_PATTERN_LABELS } from './BassOptions';
-
 export function BassRow({ section }: { section: Section }): ReactElement {
   const editSong = useSongEdit();
   const runWhenUnlocked = useProGate();

@@ -9,9 +9,9 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { ChordCardFace } from '../../../components/song/ChordCardFace';
 import { getDrumPreset } from '../../../seed/factoryPresets';
 import { getChordColor } from '../../../theme/chordColors';
-import { BASS_PATTERNS, type ChordCard, type Section } from '../../../types/song';
+import type { ChordCard } from '../../../types/song';
 import { getCardText } from '../../songEditor/cards/cardText';
-import { BASS_PATTERN_LABELS } from '../../songEditor/rhythm/BassRow';
+import { BassOptions } from '../../songEditor/rhythm/BassOptions';
 import { DrumStepCells } from '../../songEditor/rhythm/DrumStepCells';
 import { type ClipProps, getFactoryVoicing } from '../clipTimeline';
 
@@ -38,22 +38,6 @@ function AnimatedCard({ card, cardIndex, playingBeatIndex }: AnimatedCardProps):
           playingBeatIndex={playingBeatIndex}
         />
       </Animated.View>
-    </View>
-  );
-}
-
-function BassChips({ section }: { section: Section }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      <Chip label="Off" isSelected={!section.bassEnabled} onPress={ignorePress} />
-      {BASS_PATTERNS.map((bassPattern) => (
-        <Chip
-          key={bassPattern}
-          label={BASS_PATTERN_LABELS[bassPattern]}
-          isSelected={section.bassEnabled && section.bassPattern === bassPattern}
-          onPress={ignorePress}
-        />
-      ))}
     </View>
   );
 }
@@ -94,7 +78,11 @@ export function ArrangementClip({ timeline, frameIndex }: ClipProps): ReactEleme
           </View>
         )}
         <SectionLabel label="Bass" />
-        <BassChips section={section} />
+        <BassOptions
+          selectedPattern={section.bassEnabled ? section.bassPattern : null}
+          isLocked={false}
+          onSelect={ignorePress}
+        />
       </View>
     </View>
   );
