@@ -12,6 +12,7 @@ import { useProGate } from '../../hooks/useProGate';
 import { useIsPro, useStores } from '../../hooks/useStores';
 import { showToast } from '../../services/toast';
 import type { VoicingUsage } from '../../store/data/voicingUsage';
+import { isVoicingInUse } from '../../store/voicingStore';
 import { MAX_VOICING_NAME_LENGTH } from '../../types/limits';
 import type { Voicing } from '../../types/voicing';
 
@@ -52,8 +53,7 @@ export function CustomVoicingSheet({
   function requestDeletion(): void {
     void runAction("Couldn't check where this chord is used", async () => {
       const usage = await voicingStore.getState().findVoicingUsage(voicing.id);
-      const isInUse = usage.songs.length > 0 || usage.pads.length > 0;
-      setStep(isInUse ? { name: 'inUse', usage } : { name: 'confirmDeletion' });
+      setStep(isVoicingInUse(usage) ? { name: 'inUse', usage } : { name: 'confirmDeletion' });
     });
   }
 
