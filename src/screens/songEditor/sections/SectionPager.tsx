@@ -32,7 +32,7 @@ export function SectionPager({
     () => getPagerLayout(windowWidth, sections.length),
     [windowWidth, sections.length],
   );
-  const { listRef, handleScroll } = usePagerScroll(layout, activeIndex, (index) =>
+  const { listRef, handleScroll, handleDragStart } = usePagerScroll(layout, activeIndex, (index) =>
     viewportStore.getState().showSection(sections[index].id),
   );
 
@@ -73,6 +73,7 @@ export function SectionPager({
         decelerationRate="fast"
         disableIntervalMomentum
         onScroll={handleScroll}
+        onScrollBeginDrag={handleDragStart}
       />
     </View>
   );

@@ -13,6 +13,7 @@ const SCROLL_END_DEBOUNCE_MS = 120;
 interface PagerScroll {
   listRef: RefObject<FlashListRef<Section> | null>;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleDragStart: () => void;
 }
 
 /** Scrolls the panel at `activeIndex` into view, and reports a swipe that moves it out of view. */
@@ -26,8 +27,19 @@ export function usePagerScroll(
   const scrollOffsetRef = useRef(0);
   const scrollEndTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  const snapIntervalRef = useRef(layout.snapInterval);
+  // Mounting a panel can delay scroll events, which must not count as the end of a swipe.
+  const isScrollingToActiveRef = useRef(false);
+
   useEffect(() => {
-    if (!isIntegerInRange(activeIndex, getVisibleIndexRange(layout, scrollOffsetRef.current))) {
+    const isVisible = isIntegerInRange(
+      activeIndex,
+      getVisibleIndexRange(layout, scrollOffsetRef.current),
+    );
+    const hasResized = layout.snapInterval !== snapIntervalRef.current;
+    snapIntervalRef.current = layout.snapInterval;
+    if (!isVisible || hasResized || isScrollingToActiveRef.current) {
+      isScrollingToActiveRef.current = !isVisible;
       void listRef.current?.scrollToIndex({
         index: activeIndex,
         viewOffset: -PAGER_MARGIN,
@@ -37,19 +49,26 @@ export function usePagerScroll(
     return () => clearTimeout(scrollEndTimerRef.current);
   }, [activeIndex, layout, isMotionReduced]);
 
-  function handleScrollEnd(): void {
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollOffsetRef.current = nativeEvent.contentOffset.x;
+    clearTimeout(scrollEndTimerRef.current);
     const visibleIndex = clampToRange(
       activeIndex,
       getVisibleIndexRange(layout, scrollOffsetRef.current),
     );
-    if (visibleIndex !== activeIndex) onSwipeToIndex(visibleIndex);
+    if (visibleIndex === activeIndex) {
+      isScrollingToActiveRef.current = false;
+    } else if (!isScrollingToActiveRef.current) {
+      scrollEndTimerRef.current = setTimeout(
+        () => onSwipeToIndex(visibleIndex),
+        SCROLL_END_DEBOUNCE_MS,
+      );
+    }
   }
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    scrollOffsetRef.current = nativeEvent.contentOffset.x;
-    clearTimeout(scrollEndTimerRef.current);
-    scrollEndTimerRef.current = setTimeout(handleScrollEnd, SCROLL_END_DEBOUNCE_MS);
+  function handleDragStart(): void {
+    isScrollingToActiveRef.current = false;
   }
 
-  return { listRef, handleScroll };
+  return { listRef, handleScroll, handleDragStart };
 }
