@@ -11,10 +11,10 @@ function ChordCell({ voicing }: { voicing: Voicing }): ReactElement {
 
   return (
     <View
-      className="min-w-[22%] max-w-full grow rounded-lg border px-1.5 py-1"
+      className="w-[22%] grow justify-center rounded-lg border px-1 py-1"
       style={{ backgroundColor, borderColor }}
     >
-      <AppText variant="caption" numberOfLines={1} className="text-center font-bold">
+      <AppText variant="caption" numberOfLines={2} className="text-center font-bold">
         {voicing.name}
       </AppText>
     </View>

@@ -17,6 +17,19 @@ export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactEleme
   const isLocked = isFeatureLocked('voiceLeading', useIsPro());
   const songHasChords = useSongEditor(({ song }) => song !== null && hasChords(song));
 
+  function showResultToast(revoicedCardCount: number): void {
+    const { song: editedSong, undoEdit } = songEditorStore.getState();
+    const undoIfLatestEdit = (): void => {
+      if (songEditorStore.getState().song === editedSong) undoEdit();
+    };
+    showToast({
+      kind: 'success',
+      title: `Smoothed ${formatCount(revoicedCardCount, 'chord')}`,
+      detail: 'Same chords, with smaller jumps between them.',
+      action: { label: 'Change back', onPress: undoIfLatestEdit },
+    });
+  }
+
   function applyVoiceLeading(): void {
     const { song } = songEditorStore.getState();
     if (!song) return;
@@ -25,11 +38,7 @@ export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactEleme
     if (optimizedSong === song) {
       showToast({ kind: 'info', title: 'This song is already smooth' });
     } else if (editSong(() => optimizedSong)) {
-      showToast({
-        kind: 'success',
-        title: `Smoothed ${formatCount(countRevoicedCards(song, optimizedSong), 'chord')}`,
-        detail: 'Same chords, with smaller jumps between them.',
-      });
+      showResultToast(countRevoicedCards(song, optimizedSong));
     }
   }
 

@@ -10,7 +10,6 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { useSongEditor, useVoicings } from '../../../hooks/useStores';
 import { detectKey } from '../../../music/keyDetection';
-import { hasChords } from '../../../music/songQueries';
 import { listSongVoicings } from '../../../music/songVoicings';
 import { getSemitoneRange } from '../../../music/transposeSong';
 import type { Song } from '../../../types/song';
@@ -22,6 +21,7 @@ function TransposeControls({ song, onDone }: { song: Song; onDone: () => void })
   const {
     semitones,
     transposition,
+    canPreview,
     isPreviewPlaying,
     changeSemitones,
     togglePreview,
@@ -47,6 +47,7 @@ function TransposeControls({ song, onDone }: { song: Song; onDone: () => void })
         <Button
           label={isPreviewPlaying ? 'Stop' : 'Listen'}
           icon={isPreviewPlaying ? 'stop' : 'play'}
+          isDisabled={!canPreview}
           onPress={togglePreview}
           className="min-w-[45%] grow"
         />
@@ -72,11 +73,7 @@ export function TransposeSheet({ onClose }: { onClose: () => void }): ReactEleme
       subtitle="Move the whole song to suit your voice"
       onClose={onClose}
     >
-      {song && hasChords(song) ? (
-        <TransposeControls song={song} onDone={onClose} />
-      ) : (
-        <Notice message="Add some chords first, then come back to move them higher or lower." />
-      )}
+      {song && <TransposeControls song={song} onDone={onClose} />}
     </Sheet>
   );
 }

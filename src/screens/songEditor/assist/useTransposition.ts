@@ -8,23 +8,30 @@ import { useIsPro, useStores, useVoicings } from '../../../hooks/useStores';
 import { arrangeSequencePreview } from '../../../music/previews';
 import { transposeSong, type Transposition } from '../../../music/transposeSong';
 import type { Arrangement } from '../../../types/arrangement';
-import type { Song } from '../../../types/song';
+import type { ChordCard, Song } from '../../../types/song';
 import type { Voicing } from '../../../types/voicing';
 import { useSongPreview } from '../useSongPreview';
 
 interface TranspositionControls {
   semitones: number;
   transposition: Transposition;
+  /** False when every card is muted. */
+  canPreview: boolean;
   isPreviewPlaying: boolean;
   changeSemitones: (semitones: number) => void;
   togglePreview: () => void;
   confirmTransposition: () => void;
 }
 
-function arrangeTransposition({ song, voicingsById }: Transposition, isPro: boolean): Arrangement {
+function listAudibleCards({ song, voicingsById }: Transposition, isPro: boolean): ChordCard[] {
   const { sections } = silenceLockedItems(song, voicingsById, isPro);
-  const cards = sections.flatMap((section) => section.cards);
-  return arrangeSequencePreview(song, cards, voicingsById);
+  return sections.flatMap(({ cards }) => cards).filter(({ voicingId }) => voicingId !== null);
+}
+
+function arrangeTransposition(transposition: Transposition, isPro: boolean): Arrangement | null {
+  const cards = listAudibleCards(transposition, isPro);
+  if (cards.length === 0) return null;
+  return arrangeSequencePreview(transposition.song, cards, transposition.voicingsById);
 }
 
 /** A pending transposition of `song`. Nothing is saved before `confirmTransposition`. */
@@ -60,6 +67,7 @@ export function useTransposition(song: Song, onApplied: () => void): Transpositi
   return {
     semitones,
     transposition,
+    canPreview: listAudibleCards(transposition, isPro).length > 0,
     isPreviewPlaying: preview.isPreviewPlaying,
     changeSemitones,
     togglePreview: () => preview.togglePreview(() => arrangeTransposition(transposition, isPro)),

@@ -3,14 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { CardVoicingPicker } from './CardVoicingPicker';
 import { useAddCards } from './useAddCards';
 import { IconButton } from '../../../components/IconButton';
+import { formatLastCards } from '../../../components/song/formatLastCards';
 import { useSongEditor, useVoicings } from '../../../hooks/useStores';
 import { arrangeCardAudition } from '../../../music/previews';
-import { getCardVoicing, getSectionIndex } from '../../../music/songQueries';
+import { getSectionIndex } from '../../../music/songQueries';
 import type { ChordCard, Song } from '../../../types/song';
-import type { VoicingsById } from '../../../types/voicing';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
-
-const MAX_SUMMARY_CARD_COUNT = 5;
 
 interface AddCardSheetProps {
   sectionId: string;
@@ -19,14 +17,6 @@ interface AddCardSheetProps {
 
 function getSectionCards(song: Song, sectionId: string): ChordCard[] {
   return song.sections[getSectionIndex(song, sectionId)].cards;
-}
-
-function formatLastCards(cards: readonly ChordCard[], voicingsById: VoicingsById): string {
-  if (cards.length === 0) return 'Add as many as you like';
-  const names = cards
-    .slice(-MAX_SUMMARY_CARD_COUNT)
-    .map((card) => getCardVoicing(card, voicingsById)?.name ?? 'Rest');
-  return `${cards.length > names.length ? '… ' : ''}${names.join(' · ')}`;
 }
 
 /** Stays open after a selection, so that each further chord takes one tap. */
@@ -69,7 +59,7 @@ export function AddCardSheet({ sectionId, onClose }: AddCardSheetProps): ReactEl
   return (
     <CardVoicingPicker
       title="Add chords"
-      subtitle={formatLastCards(cards, voicingsById)}
+      subtitle={cards.length > 0 ? formatLastCards(cards, voicingsById) : 'Add as many as you like'}
       song={song}
       position={{ sectionId, cardIndex: cards.length }}
       headerTrailing={undoButton}

@@ -60,7 +60,11 @@ export function ChordCardSheet({ cardId, onClose }: ChordCardSheetProps): ReactE
     />
   );
   const changeButton = (
-    <Button label="Change chord" onPress={() => setIsPickerOpen(true)} className="max-w-[40%]" />
+    <Button
+      label="Change"
+      accessibilityLabel="Change chord"
+      onPress={() => setIsPickerOpen(true)}
+    />
   );
   const footer = (
     <View className="flex-row flex-wrap gap-2">

@@ -31,7 +31,7 @@ export function BassOptions({
   onSelect,
 }: BassOptionsProps): ReactElement {
   return (
-    <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" className="max-w-[560px] flex-row flex-wrap gap-1.5">
       <OptionTile
         label="Off"
         accessibilityLabel="Bass: Off"
