@@ -53,7 +53,7 @@ it("leaves Jam's clock running when the editor closes", async () => {
 
 it('plays from the start after the cursor is set to a removed section', async () => {
   const { stores, transport } = await openSongWithCustomChord();
-  const playSong = jest.spyOn(transport, 'playSong');
+  const playSong = jest.spyOn(transport, 'playSong').mockImplementation();
   stores.songEditorStore.getState().setCursor({ sectionId: 'removed', cardId: 'removed' });
 
   playOpenSong(stores);
