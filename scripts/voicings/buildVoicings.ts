@@ -1,6 +1,6 @@
 import { GUITAR_SHAPES, type GuitarShape, KEYBOARD_SHAPES, type KeyboardShape } from './shapes';
-import { describeChord } from '../../src/music/analyzeNotes';
-import { CHORD_TYPES_BY_SUFFIX } from '../../src/music/chordTypes';
+import { describeChord } from '../../src/music/chords/analyzeNotes';
+import { CHORD_TYPES_BY_SUFFIX } from '../../src/music/chords/chordTypes';
 import {
   findOctaveFrom,
   getPitchClassName,

@@ -2,7 +2,7 @@
 
 export interface KeyboardShape {
   id: string;
-  /** A suffix from src/music/chordTypes.ts. */
+  /** A suffix from src/music/chords/chordTypes.ts. */
   suffix: string;
   /** Ascending semitones above the root. An inversion starts above 0. */
   intervals: number[];

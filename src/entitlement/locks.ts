@@ -1,4 +1,4 @@
-import { getCardVoicing } from '../music/songQueries';
+import { getCardVoicing } from '../music/song/songQueries';
 import { getDrumPreset, getStrumFeel } from '../seed/factoryPresets';
 import type { ChordCard, FeelMode } from '../types/song';
 import type { Voicing, VoicingsById } from '../types/voicing';

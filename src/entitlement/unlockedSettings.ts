@@ -1,5 +1,5 @@
 import { isFeelModeLocked, isStrumFeelLocked } from './locks';
-import { type CardSettings, DEFAULT_CARD_SETTINGS } from '../music/songRecords';
+import { type CardSettings, DEFAULT_CARD_SETTINGS } from '../music/song/songRecords';
 import { DEFAULT_STRUM_FEEL_ID } from '../seed/factoryPresets';
 
 export function getPlayableStrumFeelId(strumFeelId: string, isPro: boolean): string {

@@ -1,4 +1,4 @@
-import { getCardVoicing } from '../music/songQueries';
+import { getCardVoicing } from '../music/song/songQueries';
 import { formatMeter } from '../music/timing';
 import type { Meter, Section, Song } from '../types/song';
 import type { VoicingsById } from '../types/voicing';

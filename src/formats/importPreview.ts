@@ -1,6 +1,6 @@
 import type { ImportedSong } from './importedFile';
 import { createSongFromImport } from './importRecords';
-import { arrangeSequencePreview } from '../music/previews';
+import { arrangeSequencePreview } from '../music/arrangement/previews';
 import type { Arrangement } from '../types/arrangement';
 
 /** One-beat cards at the fastest tempo fill a sequence preview with this many. */

@@ -1,6 +1,6 @@
 import type { ImportedPreset, ImportedSong } from './importedFile';
 import { createCustomVoicing, resolveVoicings } from '../music/customVoicings';
-import { createCard, createSection, createSong } from '../music/songRecords';
+import { createCard, createSection, createSong } from '../music/song/songRecords';
 import type { Song } from '../types/song';
 import type { Voicing, VoicingsById } from '../types/voicing';
 import { getChordKey } from './presets/readPreset';

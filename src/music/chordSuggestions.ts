@@ -1,12 +1,12 @@
+import { listChordVoicings } from './chords/libraryChords';
+import { getNoteMovement } from './chords/noteMovement';
+import { hasPitchClass, type PitchClassSet } from './chords/pitchClassSets';
+import { reduceToTriads } from './chords/voicingTriads';
 import { createKeyFitPredicate, detectKey, getMajorScale } from './keyDetection';
-import { listChordVoicings } from './libraryChords';
-import { getNoteMovement } from './noteMovement';
-import { hasPitchClass, type PitchClassSet } from './pitchClassSets';
 import { encodeTriad, TRIAD_COUNT } from './prediction/triads';
-import { getSectionIndex } from './songQueries';
-import { listCardVoicings, listSongVoicings } from './songVoicings';
+import { getSectionIndex } from './song/songQueries';
+import { listCardVoicings, listSongVoicings } from './song/songVoicings';
 import { suggestNextChords, type Triad } from './suggestions';
-import { reduceToTriads } from './voicingTriads';
 import type { Song } from '../types/song';
 import type { Quality, Voicing, VoicingsById } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';

@@ -1,5 +1,5 @@
+import { listChordVoicings } from './chords/libraryChords';
 import type { MusicalKey } from './keyDetection';
-import { listChordVoicings } from './libraryChords';
 import { getPitchClass } from './notes';
 import { FACTORY_VOICINGS_BY_ID } from '../seed/factoryVoicings';
 import paletteTemplates from '../seed/paletteTemplates.json';

@@ -1,4 +1,4 @@
-import { analyzeNotes } from './analyzeNotes';
+import { analyzeNotes } from './chords/analyzeNotes';
 import { getNotesKey, isMidiNote, normalizeNotes } from './notes';
 import { MAX_VOICING_NAME_LENGTH, MAX_VOICING_NOTE_COUNT } from '../types/limits';
 import type { Voicing, VoicingsById } from '../types/voicing';

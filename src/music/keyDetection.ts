@@ -1,9 +1,9 @@
+import { getPitchClassSet, isPitchClassSubset, type PitchClassSet } from './chords/pitchClassSets';
+import { getThirdQuality, getUsedPitchClasses, reduceToTriads } from './chords/voicingTriads';
 import { getPitchClass, getPitchClassName } from './notes';
-import { getPitchClassSet, isPitchClassSubset, type PitchClassSet } from './pitchClassSets';
 import { predictTonic } from './prediction/predictors';
 import { classifyProgression } from './prediction/tonicFeatures';
 import type { Triad } from './prediction/triads';
-import { getThirdQuality, getUsedPitchClasses, reduceToTriads } from './voicingTriads';
 import { TRANSITION_MODEL } from '../seed/chordTransitions';
 import type { Voicing } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';

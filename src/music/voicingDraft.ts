@@ -1,4 +1,4 @@
-import { analyzeNotes, type NoteAnalysis } from './analyzeNotes';
+import { analyzeNotes, type NoteAnalysis } from './chords/analyzeNotes';
 import { findVoicingsWithNotes } from './customVoicings';
 import { getNotesKey } from './notes';
 import { toggleNote } from './voicingEdits';

@@ -1,4 +1,6 @@
-import { identifyChord } from './identifyChord';
+import { identifyChord } from './chords/identifyChord';
+import { getPitchClassSet, hasPitchClass } from './chords/pitchClassSets';
+import { getThirdQuality } from './chords/voicingTriads';
 import {
   findOctaveFrom,
   getPitchClass,
@@ -9,8 +11,6 @@ import {
   normalizeNotes,
   SEMITONES_PER_OCTAVE,
 } from './notes';
-import { getPitchClassSet, hasPitchClass } from './pitchClassSets';
-import { getThirdQuality } from './voicingTriads';
 import { MAX_VOICING_NOTE_COUNT } from '../types/limits';
 import type { Direction } from '../types/voicing';
 

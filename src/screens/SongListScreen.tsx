@@ -7,7 +7,7 @@ import { TabHeader } from '../components/TabHeader';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useOpenSong } from '../hooks/useOpenSong';
 import { useSongList, useStores } from '../hooks/useStores';
-import { getNewSongName } from '../music/newSongName';
+import { getNewSongName } from '../music/song/newSongName';
 import type { SongSummary } from '../types/song';
 import { formatCount } from '../utils/text';
 import { ImportButton } from './songList/import/ImportButton';

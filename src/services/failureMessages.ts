@@ -1,6 +1,6 @@
 import { showToast } from './toast';
 import { StorageError } from '../database/storageError';
-import { SongLimitError } from '../music/songLimits';
+import { SongLimitError } from '../music/song/songLimits';
 import { formatCount } from '../utils/text';
 
 const STORAGE_FULL_MESSAGE = 'This device is out of space. Free some up and try again.';

@@ -1,16 +1,16 @@
+import type { PadStore } from './padStore';
 import { savePads } from '../database/padRepository';
 import { insertSongs, selectAllSongs } from '../database/songRepository';
 import type { SqlDatabase } from '../database/sqlDatabase';
 import { insertCustomVoicings } from '../database/voicingRepository';
+import type { DataContext } from './data/dataContext';
+import { appendSummaries, type SongListStore } from './songListStore';
+import { appendCustomVoicings, type VoicingStore } from './voicingStore';
 import type { UserData } from '../formats/backup/backupFormat';
 import { planRestore, type RestoreSummary } from '../formats/backup/planRestore';
 import { readBackup } from '../formats/backup/readBackup';
 import { writeBackup } from '../formats/backup/writeBackup';
-import { sortPads } from '../music/padSlots';
-import type { DataContext } from './data/dataContext';
-import type { PadStore } from './padStore';
-import { appendSummaries, type SongListStore } from './songListStore';
-import { appendCustomVoicings, type VoicingStore } from './voicingStore';
+import { sortPads } from '../music/jam/padSlots';
 
 export interface BackupActions {
   /** Includes unsaved edits and writes nothing to the database. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { toStorageError, type StorageError } from '../database/storageError';
-import { removeCardsWithMissingVoicings } from '../music/cardEdits';
+import { removeCardsWithMissingVoicings } from '../music/song/cardEdits';
 import type { Song } from '../types/song';
 import type { Voicing } from '../types/voicing';
 import { assertStorableSong } from './data/assertStorableSong';

@@ -1,7 +1,7 @@
 import type { AppStores } from './appStores';
 import { countBeatsBeforeCursor } from './data/songSelection';
 import { silenceLockedItems } from '../entitlement/silenceLockedItems';
-import { arrangeSong } from '../music/arrangeSong';
+import { arrangeSong } from '../music/arrangement/arrangeSong';
 import { getTicksPerBeat } from '../music/timing';
 import type { PlayableSong } from '../playback/transport/transport';
 import type { Song } from '../types/song';

@@ -8,7 +8,7 @@ import {
   updateCustomVoicing,
 } from '../database/voicingRepository';
 import { createCustomVoicing } from '../music/customVoicings';
-import { parseRequiredText } from '../music/songLimits';
+import { parseRequiredText } from '../music/song/songLimits';
 import { FACTORY_VOICINGS } from '../seed/factoryVoicings';
 import { MAX_VOICING_NAME_LENGTH } from '../types/limits';
 import type { Voicing, VoicingsById } from '../types/voicing';

@@ -1,5 +1,5 @@
 import { buildCard, buildSection, buildSong } from './songBuilders';
-import { arrangeSong } from '../../src/music/arrangeSong';
+import { arrangeSong } from '../../src/music/arrangement/arrangeSong';
 import { FACTORY_VOICINGS_BY_ID } from '../../src/seed/factoryVoicings';
 import type { Arrangement, NoteEvent, TickRange } from '../../src/types/arrangement';
 import type { ChordCard, Song } from '../../src/types/song';

@@ -1,6 +1,6 @@
 import type { MidiMessage } from './midiQueue';
 import { buildCard, buildSection, buildSong } from './songBuilders';
-import { arrangeSong } from '../../src/music/arrangeSong';
+import { arrangeSong } from '../../src/music/arrangement/arrangeSong';
 import { DEFAULT_MIDI_ROUTING, type MidiRouting } from '../../src/playback/midi/midiRouting';
 import type { PadConfiguration } from '../../src/playback/pads/padConfiguration';
 import { createPlayback } from '../../src/playback/playback';

@@ -1,6 +1,6 @@
 import { openDataStores } from './dataStores';
 import { launchEditor } from './songEditor';
-import { getCardVoicing } from '../../src/music/songQueries';
+import { getCardVoicing } from '../../src/music/song/songQueries';
 import type { Song } from '../../src/types/song';
 
 /** Opens `song` in the editor. The result reads its first section as it would be after a restart. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ExportRow } from './ExportRow';
 import { useSongExport } from './useSongExport';
-import { hasChords } from '../../music/songQueries';
+import { hasChords } from '../../music/song/songQueries';
 import { formatMeter, getQuarterNoteTempo, getSongDurationMs } from '../../music/timing';
 import type { Song } from '../../types/song';
 import { AppText } from '../AppText';

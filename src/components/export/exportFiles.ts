@@ -3,7 +3,7 @@ import type { RenderOptions } from '../../audio/streamTimeline';
 import { formatChordSheet } from '../../formats/chordSheet';
 import { getSafeFileName } from '../../formats/fileName';
 import { exportSongMidi } from '../../formats/midi/exportSongMidi';
-import { arrangeSong } from '../../music/arrangeSong';
+import { arrangeSong } from '../../music/arrangement/arrangeSong';
 import type { SharedFile } from '../../services/files/files';
 import type { Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';

@@ -1,4 +1,4 @@
-import { getCardVoicing } from '../../music/songQueries';
+import { getCardVoicing } from '../../music/song/songQueries';
 import type { ChordCard } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
 

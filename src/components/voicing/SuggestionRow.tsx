@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ChordChip } from './ChordChip';
 import { useStores } from '../../hooks/useStores';
-import { arrangeSequencePreview } from '../../music/previews';
-import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/songRecords';
+import { arrangeSequencePreview } from '../../music/arrangement/previews';
+import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/song/songRecords';
 import type { Instrument } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
 import { Icon } from '../Icon';

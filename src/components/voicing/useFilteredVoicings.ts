@@ -5,7 +5,7 @@ import { isVoicingLocked } from '../../entitlement/locks';
 import { useServices } from '../../hooks/useServices';
 import { useIsPro, useVoicings } from '../../hooks/useStores';
 import { createKeyFitPredicate } from '../../music/keyDetection';
-import { filterVoicings, prepareVoicingSearch } from '../../music/voicingSearch';
+import { filterVoicings, prepareVoicingSearch } from '../../music/search/voicingSearch';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import type { Voicing } from '../../types/voicing';
 

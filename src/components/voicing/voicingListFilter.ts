@@ -1,4 +1,4 @@
-import type { VoicingFilter } from '../../music/voicingSearch';
+import type { VoicingFilter } from '../../music/search/voicingSearch';
 import type { Voicing } from '../../types/voicing';
 
 export interface VoicingListFilter extends Required<VoicingFilter> {

@@ -1,4 +1,4 @@
-import { findFreeSlot, isSlotFree } from '../../music/padSlots';
+import { findFreeSlot, isSlotFree } from '../../music/jam/padSlots';
 import type { JamPad } from '../../types/jam';
 import { MAX_PAD_COUNT, MAX_SONG_NAME_LENGTH, MAX_VOICING_NAME_LENGTH } from '../../types/limits';
 import type { ChordCard, Section, Song } from '../../types/song';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import { analyzeNotes } from '../../music/analyzeNotes';
-import { assertSongLimits } from '../../music/songLimits';
+import { analyzeNotes } from '../../music/chords/analyzeNotes';
+import { assertSongLimits } from '../../music/song/songLimits';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import type { Section, Song } from '../../types/song';
 import type { Voicing } from '../../types/voicing';

@@ -1,7 +1,7 @@
 import type { MidiEvent, MidiTrack } from './midiFile';
 import { MICROSECONDS_PER_MINUTE } from './midiFileConstants';
 import { writeMidiFile } from './writeMidiFile';
-import { arrangeSong } from '../../music/arrangeSong';
+import { arrangeSong } from '../../music/arrangement/arrangeSong';
 import { BASS_PROGRAM, DRUM_CHANNEL, INSTRUMENT_PROGRAMS } from '../../music/generalMidi';
 import { getQuarterNoteTempo, getTicksPerBeat, TICKS_PER_QUARTER } from '../../music/timing';
 import { type Arrangement, type Part, PARTS } from '../../types/arrangement';

@@ -1,4 +1,4 @@
-import { analyzeNotes } from '../../music/analyzeNotes';
+import { analyzeNotes } from '../../music/chords/analyzeNotes';
 import { getNotesKey, normalizeNotes } from '../../music/notes';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import { CARD_BEATS_RANGE, MAX_CARD_COUNT, MAX_VOICING_NOTE_COUNT } from '../../types/limits';

@@ -1,5 +1,5 @@
 import { DEFAULT_MICROSECONDS_PER_QUARTER, listTempos } from './tempoMap';
-import { DEFAULT_METER } from '../../music/songRecords';
+import { DEFAULT_METER } from '../../music/song/songRecords';
 import { formatMeter } from '../../music/timing';
 import { TEMPO_RANGE, TIME_SIG_NUM_RANGE } from '../../types/limits';
 import type { Meter } from '../../types/song';

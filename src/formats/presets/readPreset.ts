@@ -1,4 +1,4 @@
-import { analyzeNotes } from '../../music/analyzeNotes';
+import { analyzeNotes } from '../../music/chords/analyzeNotes';
 import { getNotesKey, isMidiNote, normalizeNotes } from '../../music/notes';
 import {
   MAX_IMPORT_NOTE_COUNT,

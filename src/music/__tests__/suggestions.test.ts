@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { parseVoicings } from '../../../test/support/chordSymbols';
+import { reduceToTriads } from '../chords/voicingTriads';
 import { suggestNextChords, type Triad } from '../suggestions';
-import { reduceToTriads } from '../voicingTriads';
 
 const triadArbitrary: fc.Arbitrary<Triad> = fc.record({
   root: fc.nat(11),

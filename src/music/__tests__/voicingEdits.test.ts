@@ -1,5 +1,5 @@
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
-import { analyzeNotes } from '../analyzeNotes';
+import { analyzeNotes } from '../chords/analyzeNotes';
 import { addNote, invertNotes, removeHighestNote, shiftOctave, toggleNote } from '../voicingEdits';
 
 const C_MAJOR = Object.freeze([60, 64, 67]);

@@ -1,7 +1,7 @@
 import type { TickRange } from '../../types/arrangement';
 import type { ChordCard, Meter, Section } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
-import { getCardVoicing } from '../songQueries';
+import { getCardVoicing } from '../song/songQueries';
 import { getTicksPerBar, getTicksPerBeat } from '../timing';
 
 export interface TimedCard extends TickRange {

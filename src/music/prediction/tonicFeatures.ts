@@ -1,8 +1,8 @@
 import { createFeature, type Feature, type TableShapes } from './linearModel';
 import type { Voicing } from '../../types/voicing';
 import { memoize } from '../../utils/memoize';
+import { getPitchClassSet, isPitchClassSubset } from '../chords/pitchClassSets';
 import { getPitchClass, PITCH_CLASSES, SEMITONES_PER_OCTAVE } from '../notes';
-import { getPitchClassSet, isPitchClassSubset } from '../pitchClassSets';
 
 /** Beyond this length, the first chord counts for less as the progression grows. */
 const FIRST_CHORD_DECAY_LENGTH = 8;

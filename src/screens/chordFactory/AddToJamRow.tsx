@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProGate } from '../../hooks/useProGate';
 import { useIsPro, useStores } from '../../hooks/useStores';
-import { getAvailableSlotCount } from '../../music/padSlots';
+import { getAvailableSlotCount } from '../../music/jam/padSlots';
 import { showToast } from '../../services/toast';
 import { getChordColor } from '../../theme/chordColors';
 import { getReplacementPadColor } from '../../theme/padColor';

@@ -16,7 +16,7 @@ import {
   getAvailableSlotCount,
   getPageSlotCount,
   listSlotRows,
-} from '../../music/padSlots';
+} from '../../music/jam/padSlots';
 import { listIndexes } from '../../utils/numbers';
 
 interface PadGridProps {

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useChordTint } from '../../hooks/useChordTint';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useTheme } from '../../hooks/useTheme';
-import { getAvailableSlotCount, listSlotRows } from '../../music/padSlots';
+import { getAvailableSlotCount, listSlotRows } from '../../music/jam/padSlots';
 
 interface SlotButtonProps {
   slot: number;

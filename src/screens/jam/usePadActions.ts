@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { DEFAULT_CARD_SETTINGS } from '../../music/songRecords';
+import { DEFAULT_CARD_SETTINGS } from '../../music/song/songRecords';
 import { createVelocityReader, type PadTouch } from '../../playback/pads/touchVelocity';
 import type { JamPad } from '../../types/jam';
 

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSongList } from '../../hooks/useStores';
-import { searchSongs } from '../../music/songSearch';
+import { searchSongs } from '../../music/search/songSearch';
 import type { SongSummary } from '../../types/song';
 
 /** With the 4 pt margin of each row, this gives the 16 pt screen margin. */

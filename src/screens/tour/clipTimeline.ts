@@ -1,5 +1,10 @@
-import { arrangeSong } from '../../music/arrangeSong';
-import { type CardFields, createCard, createSection, DEFAULT_METER } from '../../music/songRecords';
+import { arrangeSong } from '../../music/arrangement/arrangeSong';
+import {
+  type CardFields,
+  createCard,
+  createSection,
+  DEFAULT_METER,
+} from '../../music/song/songRecords';
 import { FACTORY_VOICINGS_BY_ID } from '../../seed/factoryVoicings';
 import type { Arrangement } from '../../types/arrangement';
 import type { ChordCard, Section, Song } from '../../types/song';

@@ -6,7 +6,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useChordTint } from '../../hooks/useChordTint';
-import { spellNotes } from '../../music/analyzeNotes';
+import { spellNotes } from '../../music/chords/analyzeNotes';
 import { removeNote } from '../../music/voicingEdits';
 
 interface NoteChipsProps {

@@ -11,7 +11,7 @@ import { songArbitrary } from '../../../test/support/songArbitrary';
 import { readBackup } from '../../formats/backup/readBackup';
 import { writeBackup } from '../../formats/backup/writeBackup';
 import { ImportError } from '../../formats/importError';
-import { setSongTempo } from '../../music/songEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 
 const BACKUP = writeBackup(USER_DATA_V1);
 const G_MAJOR_PAD = { voicingId: 'g-major-close', color: '#112233' };

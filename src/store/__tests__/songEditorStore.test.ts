@@ -6,9 +6,9 @@ import {
   type TestDataStores,
 } from '../../../test/support/dataStores';
 import { buildCard, buildSection, buildSong } from '../../../test/support/songBuilders';
-import { removeCard, updateCard } from '../../music/cardEdits';
-import { addSection, removeSection } from '../../music/sectionEdits';
-import { setSongTempo } from '../../music/songEdits';
+import { removeCard, updateCard } from '../../music/song/cardEdits';
+import { addSection, removeSection } from '../../music/song/sectionEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 import type { Song } from '../../types/song';
 import type { EditOptions } from '../songEditorStore';
 

@@ -6,8 +6,8 @@ import {
   type TestDataStores,
 } from '../../../test/support/dataStores';
 import { buildCard, buildSection, buildSong } from '../../../test/support/songBuilders';
-import { addSection } from '../../music/sectionEdits';
-import { setSongTempo } from '../../music/songEdits';
+import { addSection } from '../../music/song/sectionEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 
 const SONG = buildSong({ name: 'Harbor' });
 

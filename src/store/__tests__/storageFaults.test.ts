@@ -10,8 +10,8 @@ import {
 import { buildCard, buildSection, buildSong } from '../../../test/support/songBuilders';
 import { StorageError } from '../../database/storageError';
 import { writeBackup } from '../../formats/backup/writeBackup';
-import { addSection, removeSection } from '../../music/sectionEdits';
-import { setSongTempo } from '../../music/songEdits';
+import { addSection, removeSection } from '../../music/song/sectionEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 
 type Action = (stores: TestDataStores) => unknown;
 

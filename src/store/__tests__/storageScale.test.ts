@@ -6,9 +6,9 @@ import {
 } from '../../../test/support/dataStores';
 import { buildCard, buildSection, buildSong } from '../../../test/support/songBuilders';
 import { writeBackup } from '../../formats/backup/writeBackup';
-import { duplicateCard, moveCard, removeCard, updateCard } from '../../music/cardEdits';
-import { editSection, moveSection, renameSection } from '../../music/sectionEdits';
-import { setSongTempo } from '../../music/songEdits';
+import { duplicateCard, moveCard, removeCard, updateCard } from '../../music/song/cardEdits';
+import { editSection, moveSection, renameSection } from '../../music/song/sectionEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 import type { SongEdit } from '../songEditorStore';
 
 const CARDS = Array.from({ length: 1999 }, () => buildCard());

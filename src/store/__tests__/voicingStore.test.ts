@@ -7,7 +7,7 @@ import {
   type TestDataStores,
 } from '../../../test/support/dataStores';
 import { buildSong } from '../../../test/support/songBuilders';
-import { updateCard } from '../../music/cardEdits';
+import { updateCard } from '../../music/song/cardEdits';
 
 const VOICING = buildCustomVoicing({ name: 'Shimmer' });
 const SONG = buildSong({ name: 'Harbor' });

@@ -6,7 +6,7 @@ import {
   sectionFieldsSchema,
   songFieldsSchema,
 } from '../../formats/recordSchemas';
-import { assertSongLimits } from '../../music/songLimits';
+import { assertSongLimits } from '../../music/song/songLimits';
 import type { Song } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
 

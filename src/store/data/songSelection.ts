@@ -1,4 +1,4 @@
-import { findCardLocation, getSectionIndex } from '../../music/songQueries';
+import { findCardLocation, getSectionIndex } from '../../music/song/songQueries';
 import { countSectionBeats } from '../../music/timing';
 import type { Song } from '../../types/song';
 

@@ -13,7 +13,7 @@ import {
   buildSong,
   buildSongWithCards,
 } from '../../../../test/support/songBuilders';
-import { arrangeSong } from '../../../music/arrangeSong';
+import { arrangeSong } from '../../../music/arrangement/arrangeSong';
 import { FACTORY_VOICINGS_BY_ID } from '../../../seed/factoryVoicings';
 import { PARTS } from '../../../types/arrangement';
 import type { Song } from '../../../types/song';

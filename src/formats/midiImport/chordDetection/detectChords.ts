@@ -1,4 +1,4 @@
-import { DEFAULT_CARD_SETTINGS } from '../../../music/songRecords';
+import { DEFAULT_CARD_SETTINGS } from '../../../music/song/songRecords';
 import { MAX_CARD_COUNT } from '../../../types/limits';
 import { listIndexes } from '../../../utils/numbers';
 import type { MidiNote } from '../../midi/midiFile';

@@ -6,7 +6,7 @@ import {
 } from '../../../../test/support/songBuilders';
 import { FACTORY_VOICINGS_BY_ID } from '../../../seed/factoryVoicings';
 import type { ChordCard, Song } from '../../../types/song';
-import { arrangeSong } from '../../arrangeSong';
+import { arrangeSong } from '../arrangeSong';
 
 function arrangeCards(cards: Partial<ChordCard>[], songOverrides: Partial<Song> = {}) {
   const song = buildSongWithCards(cards, songOverrides, { bassEnabled: true });

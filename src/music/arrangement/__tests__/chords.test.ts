@@ -1,7 +1,7 @@
 import { buildSongWithCards } from '../../../../test/support/songBuilders';
 import { FACTORY_VOICINGS_BY_ID } from '../../../seed/factoryVoicings';
 import type { ChordCard, Song } from '../../../types/song';
-import { arrangeSong } from '../../arrangeSong';
+import { arrangeSong } from '../arrangeSong';
 
 /** One tick lasts 1 ms at this tempo in x/4. */
 const MILLISECOND_TICK_TEMPO = 125;

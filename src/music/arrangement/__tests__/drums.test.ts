@@ -1,5 +1,5 @@
 import { buildSongWithCards } from '../../../../test/support/songBuilders';
-import { arrangeSong } from '../../arrangeSong';
+import { arrangeSong } from '../arrangeSong';
 
 const KICK = 36;
 const SNARE = 38;

@@ -8,8 +8,8 @@ import { PlayButton } from '../../../components/PlayButton';
 import { isVoicingLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useIsPro } from '../../../hooks/useStores';
+import { arrangeSequencePreview } from '../../../music/arrangement/previews';
 import type { ChordTemplate } from '../../../music/chordTemplates';
-import { arrangeSequencePreview } from '../../../music/previews';
 import { getChordColor } from '../../../theme/chordColors';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 

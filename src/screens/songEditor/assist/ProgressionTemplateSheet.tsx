@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useVoicings } from '../../../hooks/useStores';
 import { type ChordTemplate, listProgressionTemplates } from '../../../music/chordTemplates';
 import { detectKey } from '../../../music/keyDetection';
-import { listSongVoicings } from '../../../music/songVoicings';
+import { listSongVoicings } from '../../../music/song/songVoicings';
 import type { Song } from '../../../types/song';
 import { useAddCards } from '../cardSheet/useAddCards';
 

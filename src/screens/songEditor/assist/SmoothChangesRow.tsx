@@ -5,8 +5,8 @@ import { isFeatureLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro, useSongEditor, useStores } from '../../../hooks/useStores';
-import { countRevoicedCards, optimizeVoiceLeading } from '../../../music/optimizeVoiceLeading';
-import { hasChords } from '../../../music/songQueries';
+import { countRevoicedCards, optimizeVoiceLeading } from '../../../music/song/optimizeVoiceLeading';
+import { hasChords } from '../../../music/song/songQueries';
 import { showToast } from '../../../services/toast';
 import { formatCount } from '../../../utils/text';
 

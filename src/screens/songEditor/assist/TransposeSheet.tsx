@@ -10,8 +10,8 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { useSongEditor, useVoicings } from '../../../hooks/useStores';
 import { detectKey } from '../../../music/keyDetection';
-import { listSongVoicings } from '../../../music/songVoicings';
-import { getSemitoneRange } from '../../../music/transposeSong';
+import { listSongVoicings } from '../../../music/song/songVoicings';
+import { getSemitoneRange } from '../../../music/song/transposeSong';
 import type { Song } from '../../../types/song';
 
 const VISIBLE_CHORD_COUNT = 4;

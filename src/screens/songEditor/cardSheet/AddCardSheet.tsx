@@ -5,8 +5,8 @@ import { useAddCards } from './useAddCards';
 import { IconButton } from '../../../components/IconButton';
 import { formatLastCards } from '../../../components/song/formatLastCards';
 import { useSongEditor, useVoicings } from '../../../hooks/useStores';
-import { arrangeCardAudition } from '../../../music/previews';
-import { getSectionIndex } from '../../../music/songQueries';
+import { arrangeCardAudition } from '../../../music/arrangement/previews';
+import { getSectionIndex } from '../../../music/song/songQueries';
 import type { ChordCard, Song } from '../../../types/song';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 

@@ -5,7 +5,7 @@ import { isFeelModeLocked, isStrumFeelLocked } from '../../../entitlement/locks'
 import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro } from '../../../hooks/useStores';
-import { applyFeelToSection } from '../../../music/sectionEdits';
+import { applyFeelToSection } from '../../../music/song/sectionEdits';
 import type { ChordCard, Section } from '../../../types/song';
 
 interface ApplyFeelButtonProps {

@@ -7,7 +7,7 @@ import { LengthStepper } from './LengthStepper';
 import { StrumFeelPicker } from './StrumFeelPicker';
 import { VelocitySlider } from './VelocitySlider';
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { CardChanges } from '../../../music/songRecords';
+import type { CardChanges } from '../../../music/song/songRecords';
 import type { ChordCard, Section } from '../../../types/song';
 
 interface CardControlsProps {

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { VoicingPickerSheet } from '../../../components/voicing/VoicingPickerSheet';
 import { useVoicings } from '../../../hooks/useStores';
 import type { SongPosition } from '../../../music/chordSuggestions';
-import { listSongVoicings } from '../../../music/songVoicings';
+import { listSongVoicings } from '../../../music/song/songVoicings';
 import type { Song } from '../../../types/song';
 import { useSongSuggestions } from '../assist/useSongSuggestions';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { getCardMuteReason } from '../../../entitlement/locks';
-import { arrangeCardAudition } from '../../../music/previews';
-import { findCardLocation } from '../../../music/songQueries';
+import { arrangeCardAudition } from '../../../music/arrangement/previews';
+import { findCardLocation } from '../../../music/song/songQueries';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 
 interface CardPreview {

@@ -6,7 +6,7 @@ import type { CardPage } from './useCardPage';
 import type { CardScroll } from './useCardScroll';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useSettings } from '../../../hooks/useStores';
-import { moveCard } from '../../../music/cardEdits';
+import { moveCard } from '../../../music/song/cardEdits';
 import type { ChordCard, Section } from '../../../types/song';
 import { DRAG_PROPS } from '../reordering';
 

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useVoicings } from '../../../hooks/useStores';
 import { detectKey, formatKeyName } from '../../../music/keyDetection';
-import { listSongVoicings } from '../../../music/songVoicings';
+import { listSongVoicings } from '../../../music/song/songVoicings';
 import { getSongDurationMs } from '../../../music/timing';
 import type { Song } from '../../../types/song';
 import { formatDuration } from '../../../utils/formatDuration';

@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FieldError } from '../../../components/FieldError';
 import { Sheet } from '../../../components/Sheet';
 import { useSongEdit } from '../../../hooks/useSongEdit';
-import { updateSection } from '../../../music/sectionEdits';
+import { updateSection } from '../../../music/song/sectionEdits';
 import { MAX_LYRICS_LENGTH } from '../../../types/limits';
 import type { Section } from '../../../types/song';
 import { createId } from '../../../utils/createId';

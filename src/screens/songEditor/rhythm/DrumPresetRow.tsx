@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useIsPro } from '../../../hooks/useStores';
-import { arrangeDrumPreview } from '../../../music/previews';
+import { arrangeDrumPreview } from '../../../music/arrangement/previews';
 import type { DrumPreset } from '../../../types/presets';
 import type { Meter } from '../../../types/song';
 import { useSongPreview } from '../useSongPreview';

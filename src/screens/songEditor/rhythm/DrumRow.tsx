@@ -13,7 +13,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Touchable } from '../../../components/Touchable';
 import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useIsPro, useSongEditor } from '../../../hooks/useStores';
-import { DEFAULT_METER } from '../../../music/songRecords';
+import { DEFAULT_METER } from '../../../music/song/songRecords';
 import { getDrumPreset } from '../../../seed/factoryPresets';
 import type { SongEditorState } from '../../../store/songEditorStore';
 import type { Meter, Section } from '../../../types/song';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useIsPro } from '../../../hooks/useStores';
-import { matchesMeter } from '../../../music/drumPatterns';
+import { matchesMeter } from '../../../music/arrangement/drumPatterns';
 import { DRUM_PRESETS } from '../../../seed/factoryPresets';
 import type { Meter } from '../../../types/song';
 

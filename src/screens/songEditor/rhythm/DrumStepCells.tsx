@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listBarSteps } from '../../../music/drumPatterns';
+import { listBarSteps } from '../../../music/arrangement/drumPatterns';
 import { getTicksPerBeat, TICKS_PER_SIXTEENTH } from '../../../music/timing';
 import { DRUM_VOICES, type DrumPreset } from '../../../types/presets';
 import type { Meter } from '../../../types/song';

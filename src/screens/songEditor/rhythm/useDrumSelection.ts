@@ -2,8 +2,8 @@ import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro } from '../../../hooks/useStores';
-import { arrangeDrumPreview } from '../../../music/previews';
-import { updateSection } from '../../../music/sectionEdits';
+import { arrangeDrumPreview } from '../../../music/arrangement/previews';
+import { updateSection } from '../../../music/song/sectionEdits';
 import { useSongPreview } from '../useSongPreview';
 
 /** The returned function sets a section's drum preset and auditions it as `previewId`. */

@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useStores } from '../../../hooks/useStores';
-import { addSection } from '../../../music/sectionEdits';
+import { addSection } from '../../../music/song/sectionEdits';
 import { SECTION_KINDS, type SectionKind } from '../../../types/song';
 
 const KIND_ROWS: Record<SectionKind, Pick<RowContentProps, 'icon' | 'description'>> = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useSongEdit } from '../../../hooks/useSongEdit';
-import { fillLastBar } from '../../../music/sectionEdits';
+import { fillLastBar } from '../../../music/song/sectionEdits';
 import { countMissingBeats } from '../../../music/timing';
 import type { Section } from '../../../types/song';
 import { formatCount } from '../../../utils/text';

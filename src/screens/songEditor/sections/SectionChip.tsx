@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { usePlaybackState, useSongEditor } from '../../../hooks/useStores';
-import { moveSection } from '../../../music/sectionEdits';
+import { moveSection } from '../../../music/song/sectionEdits';
 import { getMoveActionProps } from '../reordering';
 
 interface SectionChipProps {

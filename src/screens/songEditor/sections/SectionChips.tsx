@@ -11,7 +11,7 @@ import { Chip } from '../../../components/Chip';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useSettings } from '../../../hooks/useStores';
-import { moveSection } from '../../../music/sectionEdits';
+import { moveSection } from '../../../music/song/sectionEdits';
 import type { Section } from '../../../types/song';
 import { DRAG_PROPS } from '../reordering';
 

@@ -12,7 +12,7 @@ import {
   removeSection,
   renameSection,
   restoreSection,
-} from '../../../music/sectionEdits';
+} from '../../../music/song/sectionEdits';
 import { showFailureToast } from '../../../services/failureMessages';
 import { showToast } from '../../../services/toast';
 import type { SongEdit } from '../../../store/songEditorStore';

@@ -8,7 +8,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useSongEdit } from '../../../hooks/useSongEdit';
-import { canRefitSongToMeter, refitSongToMeter, setSongMeter } from '../../../music/songEdits';
+import { canRefitSongToMeter, refitSongToMeter, setSongMeter } from '../../../music/song/songEdits';
 import { formatMeter } from '../../../music/timing';
 import { TIME_SIG_NUM_RANGE } from '../../../types/limits';
 import type { Meter, Song } from '../../../types/song';

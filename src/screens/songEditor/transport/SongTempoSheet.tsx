@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 
 import { TempoSheet } from '../../../components/sound/TempoSheet';
 import { useSongEdit } from '../../../hooks/useSongEdit';
-import { setSongTempo } from '../../../music/songEdits';
+import { setSongTempo } from '../../../music/song/songEdits';
 import { formatMeter } from '../../../music/timing';
 import type { Song } from '../../../types/song';
 

@@ -9,7 +9,7 @@ import Animated, {
 import { PianoKey } from './PianoKey';
 import { PianoOverview } from './PianoOverview';
 import { getOffsetForChange, getVisibleKeyCount, WHITE_KEY_COUNT } from './pianoViewport';
-import { spellNotes } from '../../../music/analyzeNotes';
+import { spellNotes } from '../../../music/chords/analyzeNotes';
 import type { NoteChange } from '../../../music/voicingDraft';
 import { MIDI_NOTE_RANGE } from '../../../types/limits';
 import { listIntegers } from '../../../utils/numbers';
