@@ -6,6 +6,7 @@ module.exports = {
   slug: expo.slug,
   scheme: expo.scheme,
   version: expo.version,
+  userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
   ios: { bundleIdentifier: expo.ios.bundleIdentifier },
   android: { package: expo.android.package },
