@@ -9,6 +9,8 @@ import { useTheme } from '../hooks/useTheme';
 
 interface ActionRowProps extends RowContentProps {
   onPress: () => void;
+  /** Defaults to `title`. */
+  accessibilityLabel?: string;
   trailingIcon?: IconName;
   isLocked?: boolean;
   isDisabled?: boolean;
@@ -20,6 +22,7 @@ interface ActionRowProps extends RowContentProps {
 
 export function ActionRow({
   onPress,
+  accessibilityLabel,
   trailingIcon,
   isLocked = false,
   isDisabled = false,
@@ -36,7 +39,7 @@ export function ActionRow({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-busy={isBusy}
-      accessibilityLabel={getControlLabel(contentProps.title, isLocked)}
+      accessibilityLabel={getControlLabel(accessibilityLabel ?? contentProps.title, isLocked)}
       accessibilityHint={contentProps.description}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

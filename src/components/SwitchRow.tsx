@@ -7,15 +7,22 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps extends Omit<RowContentProps, 'children'> {
   value: boolean;
   onChange: (value: boolean) => void;
+  /** Defaults to `title`. */
+  accessibilityLabel?: string;
 }
 
 /** The whole row is the touch target and the accessibility element. */
-export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  value,
+  onChange,
+  accessibilityLabel,
+  ...contentProps
+}: SwitchRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-checked={value}
-      accessibilityLabel={contentProps.title}
+      accessibilityLabel={accessibilityLabel ?? contentProps.title}
       accessibilityHint={contentProps.description}
       onPress={() => onChange(!value)}
     >

@@ -46,7 +46,11 @@ export function RootNavigator(): ReactElement {
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-        <Stack.Screen name="Tour" component={TourScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen
+          name="Tour"
+          component={TourScreen}
+          options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="VoicingEditor"
           component={VoicingEditorScreen}
