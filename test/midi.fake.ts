@@ -53,8 +53,13 @@ export function createFakeMidiOut({
   const outputsListeners = new Set<(ports: MidiPort[]) => void>();
   const noisyListeners = new Set<() => void>();
 
-  function sendMessage(outputId: string, body: MidiMessageBody, timestampMs = getTimeMs()) {
-    if (openOutputIds.has(outputId)) queue.addMessage({ ...body, outputId, timestampMs });
+  function sendMessage(
+    outputId: string,
+    body: MidiMessageBody,
+    timestampMs = getTimeMs(),
+    isLive = false,
+  ) {
+    if (openOutputIds.has(outputId)) queue.addMessage({ ...body, outputId, timestampMs }, isLive);
   }
 
   function emitOutputs() {
@@ -67,10 +72,10 @@ export function createFakeMidiOut({
   }
 
   return {
-    noteOn: ({ outputId, channel }, note, velocity, timestampMs) =>
-      sendMessage(outputId, { type: 'noteOn', channel, note, velocity }, timestampMs),
-    noteOff: ({ outputId, channel }, note, timestampMs) =>
-      sendMessage(outputId, { type: 'noteOff', channel, note }, timestampMs),
+    noteOn: ({ outputId, channel, isLive }, note, velocity, timestampMs) =>
+      sendMessage(outputId, { type: 'noteOn', channel, note, velocity }, timestampMs, isLive),
+    noteOff: ({ outputId, channel, isLive }, note, timestampMs) =>
+      sendMessage(outputId, { type: 'noteOff', channel, note }, timestampMs, isLive),
     clock: (outputId, timestampMs) => sendMessage(outputId, { type: 'clock' }, timestampMs),
     start: (outputId, timestampMs) => sendMessage(outputId, { type: 'start' }, timestampMs),
     stop: (outputId, timestampMs) => sendMessage(outputId, { type: 'stop' }, timestampMs),
@@ -79,7 +84,7 @@ export function createFakeMidiOut({
     sendSongPosition: (outputId, sixteenthCount, timestampMs) =>
       sendMessage(outputId, { type: 'songPosition', sixteenthCount }, timestampMs),
     sendAllNotesOff: (outputId) => sendMessage(outputId, { type: 'allNotesOff' }),
-    cancelScheduledMessages: (fromMs) => queue.cancelMessages(fromMs),
+    cancelScheduledMessages: queue.cancelTransportMessages,
 
     bluetooth: createFakeBluetoothMidi(pairingMode, connectOutput),
     isSupported: () => isSupported,
@@ -95,7 +100,7 @@ export function createFakeMidiOut({
       openOutputIds.add(outputId);
     },
     closeOutput(outputId) {
-      queue.cancelMessages(getTimeMs(), outputId);
+      queue.closeOutput(outputId);
       openOutputIds.delete(outputId);
     },
     addAudioBecomingNoisyListener(listener) {

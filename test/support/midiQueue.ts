@@ -26,17 +26,22 @@ function trackNotes(notes: SoundingNote[], message: MidiMessage): SoundingNote[]
   return message.type === 'noteOn' ? [...otherNotes, { outputId, channel, note }] : otherNotes;
 }
 
-/** Models the native MidiMessageQueue. A message counts as sent once `getTimeMs` reaches it. */
+/** Models the native MidiScheduler. A message counts as sent once `getTimeMs` reaches it. */
 export function createMidiQueue(getTimeMs: () => number) {
   const sentMessages: MidiMessage[] = [];
+  const liveMessages = new WeakSet<MidiMessage>();
   let pendingMessages: MidiMessage[] = [];
+  /** As a receiver tracks them. */
   let soundingNotes: SoundingNote[] = [];
+  /** Tracked without the live messages. */
+  let transportNotes: SoundingNote[] = [];
 
   function sendDueMessages() {
     const dueCount = countMessagesDueBy(getTimeMs());
     for (const message of pendingMessages.splice(0, dueCount)) {
       sentMessages.push(message);
       soundingNotes = trackNotes(soundingNotes, message);
+      if (!liveMessages.has(message)) transportNotes = trackNotes(transportNotes, message);
     }
   }
 
@@ -45,28 +50,37 @@ export function createMidiQueue(getTimeMs: () => number) {
     return pendingMessages.findLastIndex(({ timestampMs }) => timestampMs <= timeMs) + 1;
   }
 
-  function addMessage(message: MidiMessage) {
+  function addMessage(message: MidiMessage, isLive = false) {
     sendDueMessages();
+    if (isLive) liveMessages.add(message);
     pendingMessages.splice(countMessagesDueBy(message.timestampMs), 0, message);
   }
 
-  /** Applies to every output when `outputId` is omitted. */
-  function cancelMessages(fromMs: number, outputId?: string) {
-    const isAffected = (item: { outputId: string }) =>
-      outputId === undefined || item.outputId === outputId;
+  function endNotes(notes: SoundingNote[], timestampMs: number) {
+    for (const note of notes) addMessage({ type: 'noteOff', ...note, timestampMs });
+  }
+
+  function cancelTransportMessages(fromMs: number) {
     sendDueMessages();
     pendingMessages = pendingMessages.filter(
-      (message) => !isAffected(message) || message.timestampMs < fromMs,
+      (message) => liveMessages.has(message) || message.timestampMs < fromMs,
     );
-    for (const note of pendingMessages.reduce(trackNotes, soundingNotes).filter(isAffected)) {
-      addMessage({ type: 'noteOff', ...note, timestampMs: fromMs });
-    }
+    const transportMessages = pendingMessages.filter((message) => !liveMessages.has(message));
+    endNotes(transportMessages.reduce(trackNotes, transportNotes), fromMs);
   }
 
   function removeOutput(outputId: string) {
+    const isRetained = (item: { outputId: string }) => item.outputId !== outputId;
     sendDueMessages();
-    pendingMessages = pendingMessages.filter((message) => message.outputId !== outputId);
-    soundingNotes = soundingNotes.filter((note) => note.outputId !== outputId);
+    pendingMessages = pendingMessages.filter(isRetained);
+    soundingNotes = soundingNotes.filter(isRetained);
+    transportNotes = transportNotes.filter(isRetained);
+  }
+
+  function closeOutput(outputId: string) {
+    const notes = getSnapshot().soundingNotes.filter((note) => note.outputId === outputId);
+    removeOutput(outputId);
+    endNotes(notes, getTimeMs());
   }
 
   function getSnapshot() {
@@ -74,5 +88,5 @@ export function createMidiQueue(getTimeMs: () => number) {
     return { sentMessages, pendingMessages, soundingNotes };
   }
 
-  return { addMessage, cancelMessages, removeOutput, getSnapshot };
+  return { addMessage, cancelTransportMessages, removeOutput, closeOutput, getSnapshot };
 }

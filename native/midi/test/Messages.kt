@@ -6,5 +6,4 @@ internal const val E4_ON = 0x904064
 internal const val E4_OFF = 0x804000
 internal const val CHANNEL_2_C4_ON = 0x913C64
 internal const val CHANNEL_2_C4_OFF = 0x813C00
-internal const val CHANNEL_1_ALL_NOTES_OFF = 0xB07B00
 internal const val CLOCK = 0xF80000

@@ -31,37 +31,56 @@ private fun runSchedulerTest(name: String, body: (MidiScheduler, RecordingConnec
 
 internal fun testMidiScheduler() {
   runSchedulerTest("sends a note as three bytes") { scheduler, connection ->
-    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs())
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs(), isLive = false)
     assertEquals(listOf("90 3C 64"), connection.waitForEvents(1))
   }
 
   runSchedulerTest("sends a clock pulse as one byte") { scheduler, connection ->
-    scheduler.scheduleMessage(CLOCK, getMonotonicTimeMs())
+    scheduler.scheduleMessage(CLOCK, getMonotonicTimeMs(), isLive = false)
     assertEquals(listOf("F8"), connection.waitForEvents(1))
   }
 
   runSchedulerTest("does not send a message before its timestamp") { scheduler, connection ->
     val timestampMs = getMonotonicTimeMs() + 50
-    scheduler.scheduleMessage(CLOCK, timestampMs)
+    scheduler.scheduleMessage(CLOCK, timestampMs, isLive = false)
     assertEquals(listOf("F8"), connection.waitForEvents(1))
     check(getMonotonicTimeMs() >= timestampMs) { "Sent before timestampMs $timestampMs" }
   }
 
   runSchedulerTest("reschedules the timer for an earlier message") { scheduler, connection ->
-    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs() + HOUR_MS)
-    scheduler.scheduleMessage(CLOCK, getMonotonicTimeMs() + 20)
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs() + HOUR_MS, isLive = false)
+    scheduler.scheduleMessage(CLOCK, getMonotonicTimeMs() + 20, isLive = false)
     assertEquals(listOf("F8"), connection.waitForEvents(1))
   }
 
   runSchedulerTest("cancel sends the note-off of a sounding note") { scheduler, connection ->
-    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs())
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs(), isLive = false)
     scheduler.cancelMessages(getMonotonicTimeMs())
     assertEquals(listOf("90 3C 64", "80 3C 00"), connection.waitForEvents(2))
   }
 
+  runSchedulerTest("cancel leaves a live note sounding") { scheduler, connection ->
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs(), isLive = true)
+    scheduler.cancelMessages(getMonotonicTimeMs())
+    scheduler.scheduleMessage(CLOCK, getMonotonicTimeMs(), isLive = false)
+    assertEquals(listOf("90 3C 64", "F8"), connection.waitForEvents(2))
+  }
+
+  runSchedulerTest("cancel retains a live message that is not due") { scheduler, connection ->
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs() + 50, isLive = true)
+    scheduler.cancelMessages(getMonotonicTimeMs())
+    assertEquals(listOf("90 3C 64"), connection.waitForEvents(1))
+  }
+
+  runSchedulerTest("close ends a live note") { scheduler, connection ->
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs(), isLive = true)
+    scheduler.close()
+    assertEquals(listOf("90 3C 64", "80 3C 00"), connection.waitForEvents(2))
+  }
+
   runSchedulerTest("close ends sounding notes before closing the port") { scheduler, connection ->
-    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs())
-    scheduler.scheduleMessage(C4_OFF, getMonotonicTimeMs() + HOUR_MS)
+    scheduler.scheduleMessage(C4_ON, getMonotonicTimeMs(), isLive = false)
+    scheduler.scheduleMessage(C4_OFF, getMonotonicTimeMs() + HOUR_MS, isLive = false)
     scheduler.close()
     assertEquals(listOf("90 3C 64", "80 3C 00", "closed"), connection.waitForEvents(3))
   }

@@ -4,11 +4,22 @@ import {
   createPlaybackHarness,
   USB_OUTPUT,
 } from '../../../test/support/playbackHarness';
+import { getStrumFeel } from '../../seed/factoryPresets';
 
 async function startJamClock() {
   const harness = createPlaybackHarness();
   harness.transport.startJamClock(125);
   await harness.clock.advanceTime(100);
+  return harness;
+}
+
+async function startJamClockWithHeldPad() {
+  const harness = await startJamClock();
+  harness.pads.configure(
+    buildPadConfiguration({ isSustainEnabled: true, strumFeel: getStrumFeel('harp') }),
+  );
+  harness.pads.setFocused(true);
+  harness.pads.press('c', 100);
   return harness;
 }
 
@@ -48,6 +59,20 @@ describe("Jam's MIDI clock", () => {
     pads.cancel('c');
     await clock.advanceTime(940);
     expect(getPulseIntervalsMs()).toEqual(Array(50).fill(20));
+  });
+
+  it('leaves a held pad sounding when it stops mid-strum', async () => {
+    const { clock, transport, getSoundingNotes } = await startJamClockWithHeldPad();
+    transport.stop();
+    await clock.advanceTime(2000);
+    expect(getSoundingNotes()).toEqual([60, 64, 67]);
+  });
+
+  it('leaves a held pad sounding when its tempo changes', async () => {
+    const { clock, transport, getSoundingNotes } = await startJamClockWithHeldPad();
+    transport.setJamTempo(100);
+    await clock.advanceTime(2000);
+    expect(getSoundingNotes()).toEqual([60, 64, 67]);
   });
 
   it('stops when no output has clock on', async () => {

@@ -3,8 +3,6 @@ import type { MidiSender } from '../../services/midi/midiOut';
 
 const PULSES_PER_QUARTER = 24;
 export const TICKS_PER_PULSE = TICKS_PER_QUARTER / PULSES_PER_QUARTER;
-/** Song Position carries a 14-bit value. */
-const MAX_SIXTEENTH_COUNT = 0x3fff;
 
 /** Sends clock pulses and transport messages to the outputs that have clock on. */
 export interface ClockSender {
@@ -22,8 +20,7 @@ export function createClockSender(midiOut: MidiSender): ClockSender {
       midiOut.start(outputId, timestampMs);
       return;
     }
-    const sixteenthCount = Math.min(songTick / TICKS_PER_SIXTEENTH, MAX_SIXTEENTH_COUNT);
-    midiOut.sendSongPosition(outputId, sixteenthCount, timestampMs);
+    midiOut.sendSongPosition(outputId, songTick / TICKS_PER_SIXTEENTH, timestampMs);
     midiOut.sendContinue(outputId, timestampMs);
   }
 

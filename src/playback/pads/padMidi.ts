@@ -13,7 +13,7 @@ interface PitchState {
   minTimestampMs: number;
 }
 
-/** Sends pad chords without ever cancelling, so that a running clock is not disturbed. */
+/** Sends pad chords as live notes and never cancels, so pads and the transport are independent. */
 export interface PadMidi {
   /** Retriggers a pitch that another pad is holding. */
   startNotes(notes: readonly StrumNote[], velocity: number): void;
@@ -69,7 +69,10 @@ export function createPadMidi(midiOut: MidiSender, clock: Clock): PadMidi {
       pitchesByNote.forEach((pitch, note) => {
         if (pitch.padCount > 0) sendNoteOff(note, removedDestinations);
       });
-      destinations = outputs.map((output) => getDestination(output, 'chords'));
+      destinations = outputs.map((output) => ({
+        ...getDestination(output, 'chords'),
+        isLive: true,
+      }));
     },
   };
 }

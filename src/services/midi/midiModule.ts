@@ -26,8 +26,8 @@ interface SharedMidiModule extends MidiEventEmitter {
   listOutputs(): Promise<MidiPort[]>;
   openOutput(outputId: string): Promise<void>;
   closeOutput(outputId: string): void;
-  /** `message` is `status << 16 | data1 << 8 | data2`. */
-  scheduleMessage(outputId: string, message: number, timestampMs: number): void;
+  /** `message` is `status << 16 | data1 << 8 | data2`. A live message cannot be cancelled. */
+  scheduleMessage(outputId: string, message: number, timestampMs: number, isLive: boolean): void;
   cancelScheduledMessages(fromMs: number): void;
   requestBluetoothAccess(): Promise<BluetoothAccess>;
 }

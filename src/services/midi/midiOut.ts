@@ -6,6 +6,8 @@ export interface MidiDestination {
   outputId: string;
   /** 1-16. */
   channel: number;
+  /** True for notes that the user plays directly, which `cancelScheduledMessages` ignores. */
+  isLive?: boolean;
 }
 
 /**

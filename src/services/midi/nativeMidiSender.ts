@@ -34,15 +34,25 @@ export function createNativeMidiSender(midiModule: MidiModule | null): MidiSende
     () => midiModule?.getTimeMs() ?? performance.now(),
   );
 
-  function sendMessage(outputId: string, message: number, timestampMs = performance.now()): void {
-    midiModule?.scheduleMessage(outputId, message, convertTimestamp(timestampMs));
+  function sendMessage(
+    outputId: string,
+    message: number,
+    timestampMs = performance.now(),
+    isLive = false,
+  ): void {
+    midiModule?.scheduleMessage(outputId, message, convertTimestamp(timestampMs), isLive);
   }
 
   return {
-    noteOn: ({ outputId, channel }, note, velocity, timestampMs) =>
-      sendMessage(outputId, packChannelMessage(NOTE_ON, channel, note, velocity), timestampMs),
-    noteOff: ({ outputId, channel }, note, timestampMs) =>
-      sendMessage(outputId, packChannelMessage(NOTE_OFF, channel, note), timestampMs),
+    noteOn: ({ outputId, channel, isLive }, note, velocity, timestampMs) =>
+      sendMessage(
+        outputId,
+        packChannelMessage(NOTE_ON, channel, note, velocity),
+        timestampMs,
+        isLive,
+      ),
+    noteOff: ({ outputId, channel, isLive }, note, timestampMs) =>
+      sendMessage(outputId, packChannelMessage(NOTE_OFF, channel, note), timestampMs, isLive),
     clock: (outputId, timestampMs) => sendMessage(outputId, packMessage(TIMING_CLOCK), timestampMs),
     start: (outputId, timestampMs) => sendMessage(outputId, packMessage(START), timestampMs),
     stop: (outputId, timestampMs) => sendMessage(outputId, packMessage(STOP), timestampMs),

@@ -62,7 +62,9 @@ describe('messages', () => {
   ] as const)('schedules %s on the native clock', (method, expectedMessage) => {
     const { midiOut, midiModule } = createAdapter();
     midiOut[method]('usb', 20.5);
-    expect(midiModule.scheduleMessage.mock.calls).toEqual([['usb', expectedMessage, 70_020.5]]);
+    expect(midiModule.scheduleMessage.mock.calls).toEqual([
+      ['usb', expectedMessage, 70_020.5, false],
+    ]);
   });
 
   it('encodes a song position with the low seven bits first', () => {
@@ -89,7 +91,18 @@ describe('messages', () => {
     const { midiOut, midiModule } = createAdapter();
     jest.advanceTimersByTime(250);
     midiOut.noteOn({ outputId: 'usb', channel: 1 }, 60, 100);
-    expect(midiModule.scheduleMessage).toHaveBeenCalledWith('usb', 0x90_3c_64, 70_250);
+    expect(midiModule.scheduleMessage).toHaveBeenCalledWith('usb', 0x90_3c_64, 70_250, false);
+  });
+
+  it('marks the note-on and note-off of a live destination', () => {
+    const { midiOut, midiModule } = createAdapter();
+    const destination = { outputId: 'usb', channel: 1, isLive: true };
+    midiOut.noteOn(destination, 60, 100);
+    midiOut.noteOff(destination, 60);
+    expect(midiModule.scheduleMessage.mock.calls).toEqual([
+      ['usb', 0x90_3c_64, 70_000, true],
+      ['usb', 0x80_3c_00, 70_000, true],
+    ]);
   });
 
   it('converts fromMs to the native clock', () => {
