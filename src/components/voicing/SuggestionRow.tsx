@@ -7,8 +7,6 @@ import { arrangeSequencePreview } from '../../music/arrangement/previews';
 import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/song/songRecords';
 import type { Instrument } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 const PREVIEW_BEATS_PER_CHORD = 2;
 
@@ -19,7 +17,7 @@ interface SuggestionRowProps {
   onAdd: (voicing: Voicing) => void;
 }
 
-/** A tap plays a suggestion after `previousVoicing` and reveals its Add button. */
+/** A tap plays a suggestion after `previousVoicing` and turns its chip into an Add button. */
 export function SuggestionRow({
   voicings,
   previousVoicing,
@@ -45,27 +43,22 @@ export function SuggestionRow({
     onAdd(voicing);
   }
 
+  function renderSuggestion(voicing: Voicing): ReactElement {
+    const isSelected = voicing.id === selectedVoicingId;
+    return (
+      <ChordChip
+        key={voicing.id}
+        voicing={voicing}
+        accessibilityLabel={`${isSelected ? 'Add' : 'Try'} ${voicing.name}`}
+        isAddButton={isSelected}
+        onPress={() => (isSelected ? addSuggestion(voicing) : previewSuggestion(voicing))}
+      />
+    );
+  }
+
   return (
     <View className="flex-row flex-wrap gap-1.5 tablet:gap-2">
-      {voicings.map((voicing) => (
-        <View key={voicing.id} className="flex-row rounded-full bg-border">
-          <ChordChip
-            voicing={voicing}
-            accessibilityLabel={`Try ${voicing.name}`}
-            isSelected={voicing.id === selectedVoicingId}
-            onPress={() => previewSuggestion(voicing)}
-          />
-          {voicing.id === selectedVoicingId && (
-            <Touchable
-              accessibilityLabel={`Add ${voicing.name}`}
-              onPress={() => addSuggestion(voicing)}
-              className="w-11 items-center justify-center tablet:w-12"
-            >
-              <Icon name="plus" size={22} />
-            </Touchable>
-          )}
-        </View>
-      ))}
+      {voicings.map(renderSuggestion)}
     </View>
   );
 }
