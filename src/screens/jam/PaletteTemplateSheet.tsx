@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { PaletteTemplateRow } from './PaletteTemplateRow';
 import { useJamSound } from './useJamSound';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
+import { ChordTemplateRow } from '../../components/voicing/ChordTemplateRow';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProGate } from '../../hooks/useProGate';
@@ -62,18 +61,23 @@ export function PaletteTemplateSheet({
   }
 
   function renderTemplate(template: ChordTemplate): ReactElement {
-    const isLocked = template.voicings.some((voicing) => isVoicingLocked(voicing, isPro));
+    const isLocked = isVoicingLocked(template, isPro);
     const isPlaying = template.id === activePreviewId;
     const selectTemplate = padCount === 0 ? applyTemplate : setUnconfirmedTemplate;
     return (
-      <PaletteTemplateRow
+      <ChordTemplateRow
         key={template.id}
         template={template}
-        isLocked={isLocked}
         isPlaying={isPlaying}
         onTogglePreview={isPlaying ? previews.stop : () => playTemplate(template)}
-        onSelect={() => runWhenUnlocked('voicing', isLocked, () => selectTemplate(template))}
-      />
+      >
+        <Button
+          label="Use"
+          accessibilityLabel={`Use ${template.name}`}
+          isLocked={isLocked}
+          onPress={() => runWhenUnlocked('voicing', isLocked, () => selectTemplate(template))}
+        />
+      </ChordTemplateRow>
     );
   }
 
@@ -89,7 +93,7 @@ export function PaletteTemplateSheet({
         }
         onClose={onClose}
       >
-        <RowGroup>{templates.map(renderTemplate)}</RowGroup>
+        {templates.map(renderTemplate)}
       </Sheet>
       {unconfirmedTemplate && (
         <ConfirmDialog

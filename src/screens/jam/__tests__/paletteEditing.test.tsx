@@ -5,7 +5,7 @@ import { listPadLabels, longPressPad } from '../../../../test/support/pads';
 import { queryPaywall } from '../../../../test/support/paywall';
 
 const padVoicingIds = ['c-major-close', 'g-major-close'];
-const SUNNY_PAD_LABELS = ['C', 'G', 'Am', 'F', 'Dm', 'Em', 'B♭', 'E'].map((name) => `${name} pad`);
+const SUNNY_PAD_LABELS = ['C', 'G', 'Am', 'F', 'Dm', 'Em'].map((name) => `${name} pad`);
 
 describe('an empty palette', () => {
   async function openTemplates() {
