@@ -16,15 +16,18 @@ export function EmptySlot({ slot, isFirstFreeSlot, onPress }: EmptySlotProps): R
     <Touchable
       accessibilityLabel={isFirstFreeSlot ? 'Add chord' : `Add chord to pad ${slot + 1}`}
       onPress={onPress}
-      className={`flex-1 items-center justify-center gap-1 rounded-pad border border-dashed ${isFirstFreeSlot ? 'border-secondary/50' : 'border-border'}`}
+      className="flex-1 items-center justify-center gap-1 rounded-pad border border-dashed border-secondary/40 bg-surface"
     >
+      <Icon name="plus" size={isFirstFreeSlot ? 26 : 18} tone="secondary" />
       {isFirstFreeSlot && (
-        <>
-          <Icon name="plus" size={26} tone="secondary" />
-          <AppText variant="caption" tone="secondary" className="text-center font-bold">
-            Add chord
-          </AppText>
-        </>
+        <AppText
+          variant="caption"
+          tone="secondary"
+          maxFontSizeMultiplier={1.4}
+          className="text-center font-bold"
+        >
+          Add chord
+        </AppText>
       )}
     </Touchable>
   );

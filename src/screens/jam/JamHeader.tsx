@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { MidiClockButton } from './MidiClockButton';
 import { MidiStatusButton } from './MidiStatusButton';
@@ -7,12 +7,19 @@ import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
 import { detectKey, formatKeyName } from '../../music/keyDetection';
 
-export function JamHeader({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
+interface JamHeaderProps {
+  onOpenMenu: () => void;
+  /** Precedes the MIDI buttons. */
+  children: ReactNode;
+}
+
+export function JamHeader({ onOpenMenu, children }: JamHeaderProps): ReactElement {
   const palette = usePalette();
   const key = useMemo(() => detectKey(palette.map(({ voicing }) => voicing)), [palette]);
 
   return (
     <TabHeader overline={key ? `Key of ${formatKeyName(key)}` : 'Chordlark'} title="Jam">
+      {children}
       <MidiClockButton />
       <MidiStatusButton />
       <IconButton icon="dots-horizontal" accessibilityLabel="Jam menu" onPress={onOpenMenu} />

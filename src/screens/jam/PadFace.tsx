@@ -2,11 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
+import { getPadFaceColors } from './padFaceColors';
 import { Icon } from '../../components/Icon';
-import { useChordTint } from '../../hooks/useChordTint';
 import { useTheme } from '../../hooks/useTheme';
-import { ON_CHORD_COLOR } from '../../theme/chordColors';
-import { blendColors } from '../../theme/color';
 import type { Voicing } from '../../types/voicing';
 
 interface PadFaceProps {
@@ -18,52 +16,48 @@ interface PadFaceProps {
 
 /** Below this window side, even a tablet's pads are too small for the large type. */
 const LARGE_TYPE_MIN_WINDOW_SIDE = 740;
+/** A name up to this length shrinks to fit, because a chord symbol must not break in two. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 10;
+const MAX_NAME_LINE_COUNT = 5;
 
 /** A phone pad is about 76 pt wide, so a longer name gets smaller type before it wraps. */
 function getNameClassName({ length }: string, isLarge: boolean): string {
   if (length <= 3) return isLarge ? 'text-[34px]' : 'text-[24px]';
-  if (length <= 5) return isLarge ? 'text-[34px]' : 'text-[18px]';
-  if (length <= 7) return isLarge ? 'text-[28px]' : 'text-[14px]';
-  return isLarge ? 'text-[22px]' : 'text-[12px]';
+  if (length <= 5) return isLarge ? 'text-[34px]' : 'text-[18px] tablet:text-[24px]';
+  if (length <= 7) return isLarge ? 'text-[28px]' : 'text-[14px] tablet:text-[24px]';
+  if (length <= MAX_SINGLE_LINE_NAME_LENGTH) return 'text-[12px] tablet:text-[22px]';
+  return isLarge ? 'text-[18px]' : 'text-[12px] tablet:text-[14px]';
 }
 
-/** Fills its parent. The gradient is strongest at the top, where a touch is loudest. */
+/** Fills its parent. */
 export function PadFace({
   voicing,
   color,
   isHighlighted = false,
   isLocked = false,
 }: PadFaceProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const theme = useTheme();
   const { width, height } = useWindowDimensions();
   const isLarge = Math.min(width, height) >= LARGE_TYPE_MIN_WINDOW_SIDE;
-  const baseColor = isLocked ? colors.border : color;
-  const { borderColor } = useChordTint(baseColor);
-  const topColor = blendColors(baseColor, colors.surface, isDark ? 0.32 : 0.5);
-  const bottomColor = blendColors(baseColor, colors.surface, isDark ? 0.05 : 0.12);
+  const colors = getPadFaceColors(color, { isHighlighted, isLocked }, theme);
 
   return (
     <View
       className={`flex-1 justify-end overflow-hidden rounded-pad border pt-1 ${isLarge ? 'pb-3.5 pl-4 pr-2' : 'pb-2.5 pl-2 pr-0.5'}`}
-      style={{ borderColor: isHighlighted || isLocked ? baseColor : borderColor }}
+      style={{ borderColor: colors.borderColor }}
     >
-      <LinearGradient
-        colors={isHighlighted ? [color, color] : [topColor, bottomColor]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient colors={colors.gradientColors} style={StyleSheet.absoluteFill} />
       {isLocked && (
         <View className="absolute right-2 top-2 tablet:right-4 tablet:top-4">
           <Icon name="lock" size={18} tone="secondary" />
         </View>
       )}
       <Text
-        numberOfLines={4}
+        numberOfLines={voicing.name.length > MAX_SINGLE_LINE_NAME_LENGTH ? MAX_NAME_LINE_COUNT : 1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         className={`shrink font-extrabold tracking-[-0.3px] ${getNameClassName(voicing.name, isLarge)}`}
-        style={{
-          color: isHighlighted ? ON_CHORD_COLOR : colors[isLocked ? 'secondary' : 'primary'],
-        }}
+        style={{ color: colors.nameColor }}
       >
         {voicing.name}
       </Text>
@@ -72,7 +66,7 @@ export function PadFace({
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.4}
         className={`font-semibold ${isLarge ? 'text-[15px]' : 'text-[11px]'}`}
-        style={{ color: isHighlighted ? ON_CHORD_COLOR : colors.secondary }}
+        style={{ color: colors.captionColor }}
       >
         {isLocked ? 'Needs Pro' : voicing.mood}
       </Text>

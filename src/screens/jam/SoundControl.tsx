@@ -25,7 +25,7 @@ export function SoundControl({ name, value, isChecked, onPress }: SoundControlPr
       aria-checked={isChecked}
       accessibilityLabel={isSwitch ? name : `${name}, ${value}`}
       onPress={onPress}
-      className={`min-h-12 flex-1 items-center justify-center rounded-control border py-1 tablet:min-h-16 ${className}`}
+      className={`min-h-12 flex-1 items-center justify-center rounded-control border py-1 tablet:min-h-[52px] ${className}`}
     >
       <AppText
         variant="caption"
