@@ -13,7 +13,12 @@ export const ANNUAL_ID = 'app.chordlark.pro.annual';
 export const LIFETIME_ID = 'app.chordlark.pro.lifetime';
 
 const PRODUCT_FIELDS = { title: 'Pro', description: 'Chordlark Pro', currency: 'EUR' };
-const ANDROID_FIELDS = { ...PRODUCT_FIELDS, platform: 'android', nameAndroid: 'Pro' } as const;
+const ANDROID_FIELDS = {
+  ...PRODUCT_FIELDS,
+  platform: 'android',
+  nameAndroid: 'Pro',
+  productStatusAndroid: 'ok',
+} as const;
 const IOS_FIELDS = {
   ...PRODUCT_FIELDS,
   platform: 'ios',
@@ -81,6 +86,16 @@ export const ANDROID_PRODUCTS: (ProductAndroid | ProductSubscriptionAndroid)[] =
     subscriptionOffers: [],
   },
 ];
+
+export function createUnfetchedAndroidProduct(id: string): ProductAndroid {
+  return {
+    ...ANDROID_FIELDS,
+    id,
+    displayPrice: '',
+    type: 'in-app',
+    productStatusAndroid: 'unknown',
+  };
+}
 
 const PURCHASE_FIELDS = {
   id: '1001',

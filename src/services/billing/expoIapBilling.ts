@@ -15,7 +15,12 @@ import {
 
 import { type Billing, BillingError, type Offer } from './billing';
 import { convertStoreErrors, isAlreadyOwnedError } from './storeErrors';
-import { createPurchaseRequest, findTrialOffer, PRODUCT_IDS } from './storeProducts';
+import {
+  createPurchaseRequest,
+  findTrialOffer,
+  isAvailableProduct,
+  PRODUCT_IDS,
+} from './storeProducts';
 import { createEntitlement, isActivePurchase, isUnacknowledged } from './storePurchases';
 import { type Entitlement, PLAN_IDS, type PlanId } from '../../types/entitlement';
 
@@ -26,7 +31,7 @@ async function connectToStore(): Promise<void> {
 
 async function loadProducts(planIds: readonly PlanId[]): Promise<ProductOrSubscription[]> {
   const skus = planIds.map((planId) => PRODUCT_IDS[planId]);
-  const products = await fetchProducts({ skus, type: 'all' });
+  const products = (await fetchProducts({ skus, type: 'all' }))?.filter(isAvailableProduct);
   if (!products?.length) {
     throw new BillingError('offline', `fetchProducts returned no product for ${skus.join(', ')}`);
   }
@@ -111,7 +116,14 @@ async function buyPlan(planId: PlanId): Promise<Entitlement> {
 
 async function restoreEntitlement(): Promise<Entitlement> {
   await connectToStore();
-  await restorePurchases();
+  try {
+    await restorePurchases();
+  } catch (error) {
+    // On iOS a dismissed sign-in prompt fails the synchronization, yet the purchase may be listed.
+    const entitlement = await getEntitlement();
+    if (entitlement.pro) return entitlement;
+    throw error;
+  }
   return getEntitlement();
 }
 

@@ -9,6 +9,11 @@ export const PRODUCT_IDS: Record<PlanId, string> = {
   lifetime: 'app.chordlark.pro.lifetime',
 };
 
+/** For a product that Play could not fetch, expo-iap returns a placeholder with an empty price. */
+export function isAvailableProduct(product: ProductOrSubscription): boolean {
+  return product.platform === 'ios' || product.productStatusAndroid === 'ok';
+}
+
 /** Promotional and win-back offers on iOS need a server's signature, so they do not count. */
 export function findTrialOffer(product: ProductOrSubscription): SubscriptionOffer | undefined {
   return product.subscriptionOffers?.find(
