@@ -65,7 +65,7 @@ export async function loadEntitlementStore({
     setPendingAction: (pendingAction) => set({ pendingAction }),
     refreshEntitlement,
     buyPlan: (planId) => billing.buy(planId).then(applyPurchase),
-    restorePurchases: () => runQuery(() => billing.restore()),
+    restorePurchases,
   }));
 
   function setEntitlement(entitlement: Entitlement | null, isPro: boolean): void {
@@ -94,17 +94,21 @@ export async function loadEntitlementStore({
   }
 
   /** A query is numbered when it starts, so a slow response cannot replace a newer one. */
-  async function runQuery(sendQuery: () => Promise<Entitlement>): Promise<void> {
-    const sequenceNumber = nextSequenceNumber++;
-    applyConfirmedEntitlement(await sendQuery(), sequenceNumber);
-  }
-
   async function refreshEntitlement(): Promise<void> {
+    const sequenceNumber = nextSequenceNumber++;
     try {
-      await runQuery(() => billing.getEntitlement());
+      applyConfirmedEntitlement(await billing.getEntitlement(), sequenceNumber);
     } catch {
       applyCachedEntitlement(store.getState().entitlement);
     }
+  }
+
+  /** A restored purchase supersedes the refresh that closing the store's sign-in prompt starts. */
+  async function restorePurchases(): Promise<void> {
+    const sequenceNumber = nextSequenceNumber++;
+    const entitlement = await billing.restore();
+    if (entitlement.pro) applyPurchase(entitlement);
+    else applyConfirmedEntitlement(entitlement, sequenceNumber);
   }
 
   async function readCache(): Promise<void> {

@@ -114,6 +114,17 @@ describe('while the app store is reachable', () => {
     await jest.advanceTimersByTimeAsync(5000);
     expect(store.getState().isPro).toBe(true);
   });
+
+  it('applies a restored purchase after a refresh that ran during the restore', async () => {
+    const services = await createServices();
+    Object.assign(services.billing.settings, { restoresLifetime: true, delayMs: 5000 });
+    delayFreeResponse(services.billing, 1000);
+    const store = await loadEntitlementStore(services);
+    void store.getState().restorePurchases();
+    void store.getState().refreshEntitlement();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(store.getState().isPro).toBe(true);
+  });
 });
 
 describe('after a secure-storage read error', () => {
