@@ -1,14 +1,21 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { type LicenseText, readLicenseText, splitParagraphs } from './notices/licenseText';
+import {
+  type LicenseText,
+  readLicenseId,
+  readLicenseText,
+  splitParagraphs,
+} from './notices/licenseText';
 import { listRuntimePackages, type RuntimePackage } from './notices/runtimePackages';
 import type { LegalSection } from '../src/screens/legalDocument/legalSection';
 import { TRANSITION_CREDITS } from '../src/seed/chordTransitions';
 
 const OUTPUT_PATH = 'src/seed/thirdPartyNotices.json';
 const SAMPLE_LICENSE_PATH = 'assets/samples/LICENSE.txt';
+/** `@expo/vector-icons` ships the font without its licence. */
+const ICON_FONT_LICENSE_PATH = 'scripts/notices/Apache-2.0.txt';
 
-type PackageNotice = RuntimePackage & LicenseText;
+type PackageNotice = RuntimePackage & LicenseText & { license: string };
 
 function groupNotices(
   notices: PackageNotice[],
@@ -43,8 +50,10 @@ function createLicenseSection(notices: PackageNotice[]): LegalSection {
 
 /** A package without a licence file gets the terms of the first one with the same `license`. */
 function readPackageNotices(): PackageNotice[] {
-  const notices = listRuntimePackages().map((runtimePackage) => ({
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  const notices = listRuntimePackages(packages).map((runtimePackage) => ({
     ...runtimePackage,
+    license: readLicenseId(runtimePackage.directory),
     ...readLicenseText(runtimePackage.directory),
   }));
   return notices.map((notice) => {
@@ -69,6 +78,13 @@ const sections: LegalSection[] = [
       ...TRANSITION_CREDITS.map(
         ({ title, authors, license, url }) => `${title}, by ${authors} (${license})\n${url}`,
       ),
+    ],
+  },
+  {
+    heading: 'Icons',
+    paragraphs: [
+      'The icon font is Material Design Icons, by Pictogrammers (Apache-2.0)\nhttps://pictogrammers.com/library/mdi/',
+      ...splitParagraphs(readFileSync(ICON_FONT_LICENSE_PATH, 'utf8')),
     ],
   },
   ...groupNotices(packageNotices, getTermsKey)

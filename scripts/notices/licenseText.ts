@@ -23,6 +23,13 @@ export function splitParagraphs(text: string): string[] {
     .filter((paragraph) => /\w/.test(paragraph));
 }
 
+/** Returns an SPDX expression. */
+export function readLicenseId(packageDirectory: string): string {
+  const { license } = JSON.parse(readFileSync(path.join(packageDirectory, 'package.json'), 'utf8'));
+  if (typeof license !== 'string') throw new Error(`${packageDirectory} has no "license" field`);
+  return license;
+}
+
 export function readLicenseText(packageDirectory: string): LicenseText {
   const fileName = readdirSync(packageDirectory).find((name) => LICENSE_FILE_PATTERN.test(name));
   if (!fileName) return { copyrightLines: [], paragraphs: [] };

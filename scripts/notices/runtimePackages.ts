@@ -1,15 +1,10 @@
-import { readFileSync } from 'node:fs';
-
-interface LockEntry {
-  dependencies?: Record<string, string>;
-}
+/** The `packages` field of package-lock.json, keyed by directory. The project's key is ''. */
+type LockEntries = Record<string, { dependencies?: Record<string, string> }>;
 
 export interface RuntimePackage {
   name: string;
   /** Relative to the project root. */
   directory: string;
-  /** An SPDX expression. */
-  license: string;
 }
 
 /** Production dependencies of Expo and React Native that run only on the build machine. */
@@ -23,32 +18,30 @@ const BUILD_TOOL_PATTERNS = [
   /^(metro-source-map|react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
 
-const lockEntries: Record<string, LockEntry> = JSON.parse(
-  readFileSync('package-lock.json', 'utf8'),
-).packages;
-
 /** Node's module resolution, applied to the keys of package-lock.json. */
-function resolveDirectory(name: string, dependentDirectory: string): string {
+function resolveDirectory(
+  lockEntries: LockEntries,
+  name: string,
+  dependentDirectory: string,
+): string {
   const nestedDirectory = `${dependentDirectory}/node_modules/${name}`;
   if (nestedDirectory in lockEntries) return nestedDirectory;
   const parentEndIndex = dependentDirectory.lastIndexOf('/node_modules/');
   return parentEndIndex === -1
     ? `node_modules/${name}`
-    : resolveDirectory(name, dependentDirectory.slice(0, parentEndIndex));
+    : resolveDirectory(lockEntries, name, dependentDirectory.slice(0, parentEndIndex));
 }
 
 /** The production dependencies and their transitive dependencies, sorted by name. */
-export function listRuntimePackages(): RuntimePackage[] {
+export function listRuntimePackages(lockEntries: LockEntries): RuntimePackage[] {
   const packagesByDirectory = new Map<string, RuntimePackage>();
 
   function addDependencies(dependentDirectory: string): void {
     for (const name of Object.keys(lockEntries[dependentDirectory].dependencies ?? {})) {
       if (BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(name))) continue;
-      const directory = resolveDirectory(name, dependentDirectory);
+      const directory = resolveDirectory(lockEntries, name, dependentDirectory);
       if (packagesByDirectory.has(directory)) continue;
-      const { license } = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
-      if (typeof license !== 'string') throw new Error(`${directory} has no "license" field`);
-      packagesByDirectory.set(directory, { name, directory, license });
+      packagesByDirectory.set(directory, { name, directory });
       addDependencies(directory);
     }
   }
