@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { LegalLinks } from './paywall/LegalLinks';
 import { PaywallLayout } from './paywall/PaywallLayout';
 import { PlanPicker } from './paywall/PlanPicker';
 import { ProOverview } from './paywall/ProOverview';
@@ -47,12 +48,15 @@ export function PaywallScreen({ navigation, route }: PaywallScreenProps): ReactE
       <PaywallLayout
         overview={<ProOverview feature={route.params.feature} isSubscriber={isSubscriber} />}
         plans={
-          <PlanPicker
-            isSubscriber={isSubscriber}
-            isBuying={activeRequest === 'buy'}
-            message={message}
-            onBuy={handleBuy}
-          />
+          <View>
+            <PlanPicker
+              isSubscriber={isSubscriber}
+              isBuying={activeRequest === 'buy'}
+              message={message}
+              onBuy={handleBuy}
+            />
+            <LegalLinks />
+          </View>
         }
         terms={<PurchaseTerms />}
       />

@@ -18,9 +18,7 @@ export function SettingsScreen(): ReactElement {
           <View className="gap-6 tablet:flex-1">
             <ProSection />
             <PlayingSection />
-            <View className="gap-3">
-              <BackupSection />
-            </View>
+            <BackupSection />
           </View>
           <View className="gap-6 tablet:flex-1">
             <ThemeSection />

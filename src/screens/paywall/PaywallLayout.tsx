@@ -19,11 +19,11 @@ export function PaywallLayout({ overview, plans, terms }: PaywallLayoutProps): R
   if (!isTablet && !hasLargeText) {
     return (
       <>
-        <ScrollView contentContainerClassName="gap-5 px-4 py-2">
+        <ScrollView contentContainerClassName="gap-5 px-4 pb-3 pt-2">
           {overview}
           {terms}
         </ScrollView>
-        <View className="border-t border-border px-4 pb-3 pt-5">{plans}</View>
+        <View className="border-t border-border px-4 pt-5">{plans}</View>
       </>
     );
   }
@@ -36,7 +36,7 @@ export function PaywallLayout({ overview, plans, terms }: PaywallLayoutProps): R
         className={`items-center justify-center ${hasTwoColumns ? 'flex-row gap-14' : 'gap-10'}`}
       >
         <View className={columnClassName}>{overview}</View>
-        <View className={`gap-6 ${columnClassName}`}>
+        <View className={`gap-4 ${columnClassName}`}>
           {plans}
           {terms}
         </View>

@@ -31,18 +31,19 @@ export function PlanPicker({
 }: PlanPickerProps): ReactElement {
   const { colors } = useTheme();
   const isStacked = useHasLargeText();
-  const { status, offers, reloadOffers } = useOffers();
+  const { offers, reloadOffers } = useOffers();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('annual');
-  const visibleOffers = offers.filter(({ planId }) => !isSubscriber || planId === 'lifetime');
 
-  if (status === 'loading') {
+  if (offers === null) {
     return (
-      <View className="min-h-44 items-center justify-center gap-3">
+      <View className="min-h-[168px] items-center justify-center gap-3">
         <ActivityIndicator color={colors.primary} />
         <AppText tone="secondary">Getting prices from the store…</AppText>
       </View>
     );
   }
+
+  const visibleOffers = offers.filter(({ planId }) => !isSubscriber || planId === 'lifetime');
   if (visibleOffers.length === 0) {
     return (
       <View className="gap-2">

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ArrangementDrawing } from './ArrangementDrawing';
+import { ExampleCards } from './ExampleCards';
 import { getHeadline, listBenefits, type ProBenefit } from './proBenefits';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useChordTint } from '../../hooks/useChordTint';
 import type { ProFeature } from '../../types/entitlement';
 
-const DRAWING_MIN_WINDOW_HEIGHT = 720;
+const EXAMPLES_MIN_WINDOW_HEIGHT_PT = 720;
 
 function BenefitRow({ benefit }: { benefit: ProBenefit }): ReactElement {
   const { graphicColor, ...surfaceStyle } = useChordTint(benefit.color);
@@ -37,11 +37,11 @@ interface ProOverviewProps {
 }
 
 export function ProOverview({ feature, isSubscriber }: ProOverviewProps): ReactElement {
-  const hasDrawing = useWindowDimensions().height >= DRAWING_MIN_WINDOW_HEIGHT;
+  const hasExamples = useWindowDimensions().height >= EXAMPLES_MIN_WINDOW_HEIGHT_PT;
 
   return (
     <View className="gap-4 tablet:gap-7">
-      {hasDrawing && <ArrangementDrawing />}
+      {hasExamples && <ExampleCards />}
       <View className="gap-1">
         <AppText role="heading" variant="title">
           {isSubscriber ? 'Keep Pro for good' : getHeadline(feature)}

@@ -32,7 +32,7 @@ const PRO_BENEFITS: readonly ProBenefit[] = [
     icon: 'music-clef-bass',
     color: CHORD_COLORS[6],
     title: 'Drums and bass',
-    description: `${DRUM_PRESETS.length} beats, and bass that follows your chords`,
+    description: `${DRUM_PRESETS.length} drum patterns, and bass for your chords`,
   },
   {
     features: ['midiExport', 'audioExport', 'fileImport'],
@@ -47,7 +47,7 @@ const FEATURE_HEADLINES: Record<ProFeature, string> = {
   voicing: 'Unlock every chord',
   strumFeel: 'Unlock every strum feel',
   feelMode: 'Unlock Comping, Arp and Gate',
-  drumPreset: 'Unlock every drum beat',
+  drumPreset: 'Unlock every drum pattern',
   bass: 'Unlock bass lines',
   midiExport: 'Unlock MIDI export',
   audioExport: 'Unlock audio export',

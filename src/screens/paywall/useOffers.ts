@@ -1,26 +1,26 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { useEntitlement } from '../../hooks/useStores';
 import type { Offer } from '../../services/billing/billing';
 
-interface OffersState {
-  status: 'loading' | 'failed' | 'loaded';
-  offers: Offer[];
+interface Offers {
+  /** Null while loading, and empty when the store is unreachable. */
+  offers: Offer[] | null;
+  reloadOffers: () => void;
 }
 
-const LOADING_STATE: OffersState = { status: 'loading', offers: [] };
-
-export function useOffers(): OffersState & { reloadOffers: () => void } {
+/** Each load also refreshes the entitlement, so that an account with Pro does not buy it twice. */
+export function useOffers(): Offers {
   const { billing } = useServices();
-  const [state, setState] = useState(LOADING_STATE);
+  const refreshEntitlement = useEntitlement((state) => state.refreshEntitlement);
+  const [offers, setOffers] = useState<Offer[] | null>(null);
 
   useEffect(() => {
-    if (state.status !== 'loading') return;
-    billing.getOffers().then(
-      (offers) => setState({ status: 'loaded', offers }),
-      () => setState({ status: 'failed', offers: [] }),
-    );
-  }, [billing, state.status]);
+    if (offers !== null) return;
+    void refreshEntitlement();
+    billing.getOffers().then(setOffers, () => setOffers([]));
+  }, [billing, refreshEntitlement, offers]);
 
-  return { ...state, reloadOffers: () => setState(LOADING_STATE) };
+  return { offers, reloadOffers: () => setOffers(null) };
 }

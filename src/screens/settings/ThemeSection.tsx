@@ -1,46 +1,56 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SettingsSection } from './SettingsSection';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../hooks/useStores';
-import { THEME_PRESET_IDS, THEME_PRESETS, type ThemePreset } from '../../theme/themes';
+import { THEME_PRESET_IDS, THEME_PRESETS, type ThemePresetId } from '../../theme/themes';
+
+const THEME_ICONS: Record<ThemePresetId, IconName> = {
+  default: 'microphone-variant',
+  black: 'moon-waning-crescent',
+  light: 'white-balance-sunny',
+  ocean: 'waves',
+  plum: 'flower',
+  forest: 'pine-tree',
+};
 
 interface ThemeSwatchProps {
-  preset: ThemePreset;
+  presetId: ThemePresetId;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-function ThemeSwatch({
-  preset: { name, colors },
-  isSelected,
-  onSelect,
-}: ThemeSwatchProps): ReactElement {
+/** Drawn in the colours of `presetId`. Only the border uses the active theme. */
+function ThemeSwatch({ presetId, isSelected, onSelect }: ThemeSwatchProps): ReactElement {
+  const { name, colors } = THEME_PRESETS[presetId];
+  // The dark backgrounds look alike at this size; the border colour shows a preset's hue.
+  const gradientColor = presetId === 'black' ? colors.background : colors.border;
+
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={name}
       onPress={onSelect}
-      className={`grow basis-[30%] overflow-hidden rounded-card border-2 bg-surface ${isSelected ? 'border-accent' : 'border-border'}`}
+      className={`min-w-[30%] grow gap-4 overflow-hidden rounded-card border-2 p-2.5 tablet:gap-8 tablet:p-3 ${isSelected ? 'border-accent' : 'border-border'}`}
     >
-      <View
-        className="h-14 flex-row gap-1.5 p-2.5 tablet:h-20"
-        style={{ backgroundColor: colors.background }}
-      >
-        {[colors.accent, colors.secondary, colors.border].map((backgroundColor) => (
-          <View key={backgroundColor} className="flex-1 rounded-md" style={{ backgroundColor }} />
-        ))}
+      <LinearGradient colors={[gradientColor, colors.background]} style={StyleSheet.absoluteFill} />
+      <View className="flex-row justify-between">
+        <View
+          className="h-9 w-9 items-center justify-center rounded-full"
+          style={{ backgroundColor: colors.accent }}
+        >
+          <Icon name={THEME_ICONS[presetId]} color={colors.onAccent} />
+        </View>
+        {isSelected && <Icon name="check-circle" size={18} color={colors.accent} />}
       </View>
-      <View className="min-h-8 flex-row items-center px-2.5 py-1">
-        <AppText variant="caption" className="flex-1 font-bold">
-          {name}
-        </AppText>
-        {isSelected && <Icon name="check-circle" size={14} />}
-      </View>
+      <AppText variant="control" style={{ color: colors.accent }}>
+        {name}
+      </AppText>
     </Touchable>
   );
 }
@@ -55,7 +65,7 @@ export function ThemeSection(): ReactElement {
         {THEME_PRESET_IDS.map((themePresetId) => (
           <ThemeSwatch
             key={themePresetId}
-            preset={THEME_PRESETS[themePresetId]}
+            presetId={themePresetId}
             isSelected={themePresetId === selectedPresetId}
             onSelect={() => updateSettings({ themePresetId })}
           />

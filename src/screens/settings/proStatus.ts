@@ -42,6 +42,6 @@ export function getProStatus(
     title: SOURCE_TITLES.none,
     description: hasUnconfirmedRenewal
       ? 'Still subscribed? Go online and tap Restore purchases.'
-      : 'Pro adds every chord, feel and beat, plus bass, export and import.',
+      : 'Pro adds every chord, feel and drum pattern, plus bass, export and import.',
   };
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeEntitlement } from '../../../../dev/billing.fake';
 import {
   advanceTime,
   launchApp,
@@ -78,6 +79,14 @@ describe('the locked action', () => {
     billing.settings.outcome = 'pending';
     await buyPlan();
     await runAndSettle(() => billing.setPurchase('trial'));
+    expect(getHarpOption()).toBeChecked();
+  });
+
+  it('runs without a purchase when the account bought Pro on another device', async () => {
+    const { billing } = await launchApp();
+    jest.spyOn(billing, 'getEntitlement').mockResolvedValue(createFakeEntitlement('lifetime'));
+    await pressButton('Strum, Up');
+    await pressControl('radio', 'Harp, locked');
     expect(getHarpOption()).toBeChecked();
   });
 

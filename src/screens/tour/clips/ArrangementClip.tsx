@@ -55,7 +55,7 @@ export function ArrangementClip({ timeline, frameIndex }: ClipProps): ReactEleme
         ))}
         <Chip icon="plus" label="Section" onPress={ignorePress} />
       </View>
-      <View className="gap-3 rounded-card border border-border bg-surface p-3 tablet:gap-4 tablet:p-5">
+      <View className="gap-5 rounded-card border border-border bg-surface p-3 tablet:gap-6 tablet:p-5">
         <View className="-m-1 flex-row flex-wrap">
           {section.cards.map((card, cardIndex) => (
             <AnimatedCard
@@ -66,23 +66,27 @@ export function ArrangementClip({ timeline, frameIndex }: ClipProps): ReactEleme
             />
           ))}
         </View>
-        <SectionLabel label="Drums" />
-        {section.drumPresetId !== null && (
-          <View>
-            <DrumStepCells drumPreset={getDrumPreset(section.drumPresetId)} meter={arrangement} />
-            <PlayheadLine
-              beatIndex={frameIndex % timeSigNum}
-              beatCount={timeSigNum}
-              tempo={tempo}
-            />
-          </View>
-        )}
-        <SectionLabel label="Bass" />
-        <BassOptions
-          selectedPattern={section.bassEnabled ? section.bassPattern : null}
-          isLocked={false}
-          onSelect={ignorePress}
-        />
+        <View className="gap-2">
+          <SectionLabel label="Drums" />
+          {section.drumPresetId !== null && (
+            <View>
+              <DrumStepCells drumPreset={getDrumPreset(section.drumPresetId)} meter={arrangement} />
+              <PlayheadLine
+                beatIndex={frameIndex % timeSigNum}
+                beatCount={timeSigNum}
+                tempo={tempo}
+              />
+            </View>
+          )}
+        </View>
+        <View className="gap-2">
+          <SectionLabel label="Bass" />
+          <BassOptions
+            selectedPattern={section.bassEnabled ? section.bassPattern : null}
+            isLocked={false}
+            onSelect={ignorePress}
+          />
+        </View>
       </View>
     </View>
   );

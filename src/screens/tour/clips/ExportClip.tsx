@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PianoRoll } from './PianoRoll';
+import { MidiTrackDrawing } from './MidiTrackDrawing';
 import { PlayheadLine } from './PlayheadLine';
 import { TouchIndicator } from './TouchIndicator';
 import { AppText } from '../../../components/AppText';
@@ -40,7 +40,7 @@ function MidiFileCard({ timeline, frameIndex }: ClipProps): ReactElement {
         </View>
         <View className="flex-1 gap-1.5">
           {TRACKS.map(({ part, color }) => (
-            <PianoRoll
+            <MidiTrackDrawing
               key={part}
               noteEvents={parts[part]}
               durationTicks={durationTicks}

@@ -55,7 +55,7 @@ export function PadsClip({ timeline, frameIndex }: ClipProps): ReactElement {
   const playedCards = section.cards.slice(0, cardIndex + 1);
 
   return (
-    <View className="gap-3">
+    <View className="gap-5">
       <View className="-m-1 flex-row flex-wrap">
         {PAD_VOICINGS.map((voicing) => (
           <View key={voicing.id} className="w-1/4 p-1">
@@ -67,13 +67,15 @@ export function PadsClip({ timeline, frameIndex }: ClipProps): ReactElement {
           </View>
         ))}
       </View>
-      <SectionLabel label="Just played" />
-      <View className="flex-row gap-1.5">
-        {playedCards.map(({ id, voicingId }) => (
-          <Animated.View key={id} entering={ZoomIn}>
-            <ChordChip voicing={getFactoryVoicing(voicingId)} onPress={ignorePress} />
-          </Animated.View>
-        ))}
+      <View className="gap-2">
+        <SectionLabel label="Just played" />
+        <View className="flex-row gap-1.5">
+          {playedCards.map(({ id, voicingId }) => (
+            <Animated.View key={id} entering={ZoomIn}>
+              <ChordChip voicing={getFactoryVoicing(voicingId)} onPress={ignorePress} />
+            </Animated.View>
+          ))}
+        </View>
       </View>
     </View>
   );

@@ -10,18 +10,18 @@ const NOTE_GAP_TICKS = 30;
 /** In view box units: a row is 1 high. */
 const NOTE_HEIGHT = 0.75;
 
-interface PianoRollProps {
+interface MidiTrackDrawingProps {
   noteEvents: readonly NoteEvent[];
   durationTicks: number;
   color: string;
 }
 
 /** Fills its parent, with one row for each pitch in `noteEvents`. */
-export const PianoRoll = memo(function PianoRoll({
+export const MidiTrackDrawing = memo(function MidiTrackDrawing({
   noteEvents,
   durationTicks,
   color,
-}: PianoRollProps): ReactElement {
+}: MidiTrackDrawingProps): ReactElement {
   const { graphicColor, ...tintStyle } = useChordTint(color);
   const pitches = [...new Set(noteEvents.map(({ note }) => note))];
   pitches.sort((left, right) => right - left);
