@@ -9,17 +9,18 @@ import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { ServicesContext } from './src/hooks/useServices';
-import { useSettings } from './src/hooks/useStores';
+import { useSettings, useStores } from './src/hooks/useStores';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/services';
 
 function AppContent(): ReactElement {
+  const { playback } = useStores();
   const themePresetId = useSettings((state) => state.themePresetId);
   useAppLifecycle();
 
   return (
     <ThemeProvider presetId={themePresetId}>
-      <ErrorBoundary FallbackComponent={FailureView}>
+      <ErrorBoundary FallbackComponent={FailureView} onError={playback.stopAllNotes}>
         <RootNavigator />
       </ErrorBoundary>
       <ToastHost />

@@ -19,6 +19,10 @@ export function createBrowserServices(billing: Billing): Services {
     files: browserFileService,
     device: {
       ...createExpoDevice(),
+      // react-native-web does not implement the APIs behind these three.
+      isScreenReaderEnabled: async () => false,
+      setSystemTheme: () => undefined,
+      setScreenReaderFocus: () => undefined,
       openSystemSettings: () => window.alert('On a phone, this opens the system settings.'),
     },
   };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -38,6 +38,7 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

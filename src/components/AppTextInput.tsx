@@ -39,7 +39,7 @@ export function AppTextInput({
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
-      className={`text-primary outline-none ${className}`}
+      className={`text-primary ${className}`}
       {...inputProps}
     />
   );

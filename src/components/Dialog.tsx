@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Overlay } from './overlay/Overlay';
+import { OverlayTitle } from './overlay/OverlayTitle';
 
 interface DialogProps {
   title: string;
@@ -19,8 +20,9 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={onClose} onBackdropPress={Keyboard.dismiss}>
       <View
+        pointerEvents="box-none"
         className="flex-1 items-center justify-center p-4"
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       >
@@ -34,9 +36,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
             className="grow-0"
             contentContainerClassName="gap-3"
           >
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
+            <OverlayTitle title={title} />
             {message !== undefined && <AppText tone="secondary">{message}</AppText>}
             {children}
           </ScrollView>

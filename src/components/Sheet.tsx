@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
+import { OverlayTitle } from './overlay/OverlayTitle';
 import { SheetFrame } from './overlay/SheetFrame';
 
 interface SheetProps {
@@ -33,14 +34,12 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={onClose} onBackdropPress={onClose}>
       <SheetFrame accessibilityLabel={title} isFullHeight={hasList} onClose={onClose}>
         <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2">
           {headerLeading}
           <View className="flex-1">
-            <AppText role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </AppText>
+            <OverlayTitle title={title} numberOfLines={2} />
             {subtitle !== undefined && (
               <AppText variant="caption" tone="secondary" numberOfLines={2}>
                 {subtitle}

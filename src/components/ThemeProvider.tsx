@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { useServices } from '../hooks/useServices';
 import { ThemeContext } from '../hooks/useTheme';
 import { parseHexColor } from '../theme/color';
 import { THEME_PRESETS, type ThemeColors, type ThemePresetId } from '../theme/themes';
@@ -22,8 +23,11 @@ function createCssVariables(colors: ThemeColors): Record<string, string> {
 }
 
 export function ThemeProvider({ presetId, children }: ThemeProviderProps): ReactElement {
+  const { device } = useServices();
   const theme = THEME_PRESETS[presetId];
   const cssVariables = useMemo(() => vars(createCssVariables(theme.colors)), [theme]);
+
+  useEffect(() => device.setSystemTheme(theme), [device, theme]);
 
   return (
     <ThemeContext.Provider value={theme}>

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText, type Tone } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import type { ToastContent } from '../services/toast';
+import { getToastLabel, type ToastContent } from '../services/toast';
 
 const TOAST_ICONS: Record<ToastContent['kind'], { name: IconName; tone: Tone }> = {
   success: { name: 'check-circle', tone: 'success' },
   info: { name: 'information', tone: 'secondary' },
   error: { name: 'alert-circle', tone: 'danger' },
 };
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ThemedToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement {
   const { kind, title, detail, action } = props;
@@ -25,17 +28,27 @@ function ThemedToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>
   return (
     <View
       aria-hidden={!isVisible}
-      className="min-h-14 w-[92%] max-w-[520px] flex-row items-center gap-3 rounded-card border border-secondary/40 bg-control py-2 pl-3.5 pr-2"
+      pointerEvents={isVisible ? 'auto' : 'none'}
+      className="w-[92%] max-w-[520px] flex-row items-center rounded-card border border-secondary/40 bg-control pr-2"
     >
-      <Icon {...TOAST_ICONS[kind]} size={22} />
-      <View accessible role="alert" className="flex-1">
-        <AppText variant="control">{title}</AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" tone="secondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <Pressable
+        role="alert"
+        aria-label={getToastLabel(props)}
+        accessibilityHint="Dismisses this message"
+        onPress={() => hide()}
+        className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2 pl-3.5 pr-2 active:opacity-60"
+      >
+        <Icon {...TOAST_ICONS[kind]} size={22} />
+        <View className="flex-1">
+          <AppText variant="control">{title}</AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" tone="secondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {!action && <Icon name="close" size={18} tone="secondary" />}
+      </Pressable>
       {action && <Button label={action.label} variant="primary" onPress={handleActionPress} />}
     </View>
   );
@@ -49,5 +62,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + 8}
+    />
+  );
 }

@@ -17,7 +17,11 @@ function SongNavigator(): ReactElement {
   return (
     <SongStack.Navigator screenOptions={{ headerShown: false }}>
       <SongStack.Screen name="SongList" component={SongListScreen} />
-      <SongStack.Screen name="SongEditor" component={SongEditorScreen} />
+      <SongStack.Screen
+        name="SongEditor"
+        component={SongEditorScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </SongStack.Navigator>
   );
 }

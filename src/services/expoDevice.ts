@@ -3,7 +3,8 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import * as SplashScreen from 'expo-splash-screen';
-import { Dimensions, Linking, Platform } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, Dimensions, Linking, Platform } from 'react-native';
 
 import type { Device } from './device';
 import { isTabletSize } from '../theme/layout';
@@ -24,6 +25,14 @@ export function createExpoDevice(): Device {
     },
     playHapticImpact() {
       impactAsync(ImpactFeedbackStyle.Light).catch(console.warn);
+    },
+    setSystemTheme({ isDark, colors }) {
+      Appearance.setColorScheme(isDark ? 'dark' : 'light');
+      setBackgroundColorAsync(colors.background).catch(console.warn);
+    },
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    setScreenReaderFocus(element) {
+      AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
     },
     setScreenAwake(isAwake) {
       const request = isAwake ? activateKeepAwakeAsync() : deactivateKeepAwake();

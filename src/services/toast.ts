@@ -11,12 +11,17 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+export function getToastLabel({ title, detail }: ToastContent): string {
+  return detail ? `${title}. ${detail}` : title;
+}
+
 export function showToast(content: ToastContent): void {
-  const { title, detail, action } = content;
+  const { kind, detail, action } = content;
+  const hasAdvice = kind !== 'success' && detail !== undefined;
   Toast.show({
     type: 'themed',
     props: content,
-    visibilityTime: detail || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: hasAdvice || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+  AccessibilityInfo.announceForAccessibility(getToastLabel(content));
 }

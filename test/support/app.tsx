@@ -14,6 +14,14 @@ export const TABLET_WINDOW = { width: 820, height: 1180, scale: 2, fontScale: 1 
 
 const SETTLE_DURATION_MS = 50;
 
+/** Lets the current test log errors, which otherwise fail it. */
+export function allowConsoleErrors() {
+  jest
+    .mocked(console.error)
+    .mockClear()
+    .mockImplementation(() => undefined);
+}
+
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

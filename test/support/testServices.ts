@@ -20,9 +20,12 @@ export function createTestServices() {
     device: {
       appVersion: '1.0.0',
       hideSplashScreen: jest.fn(),
+      isScreenReaderEnabled: jest.fn(async () => false),
       openSystemSettings: jest.fn(),
       playHapticImpact: jest.fn(),
       setScreenAwake: jest.fn(),
+      setScreenReaderFocus: jest.fn(),
+      setSystemTheme: jest.fn(),
     },
   };
 }

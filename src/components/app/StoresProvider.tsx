@@ -24,7 +24,10 @@ export function StoresProvider({ children }: { children: ReactNode }): ReactElem
     }
     loadAppStores(services, showEventToast).then(
       (stores) => setState({ status: 'loaded', stores }),
-      (error: unknown) => setState({ status: 'failed', error }),
+      (error: unknown) => {
+        console.error('Loading the stores failed:', error);
+        setState({ status: 'failed', error });
+      },
     );
   }, [services, state.status]);
 

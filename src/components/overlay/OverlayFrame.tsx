@@ -1,17 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const OVERLAY_TRANSITION_MS = 180;
 
 interface OverlayFrameProps {
   isTopmost: boolean;
   onClose: () => void;
+  onBackdropPress: () => void;
   children: ReactNode;
 }
 
 /** A backdrop, and an area for `children` that ends above the keyboard. */
-export function OverlayFrame({ isTopmost, onClose, children }: OverlayFrameProps): ReactElement {
+export function OverlayFrame({
+  isTopmost,
+  onClose,
+  onBackdropPress,
+  children,
+}: OverlayFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
   return (
     <View
       collapsable={false}
@@ -27,11 +36,18 @@ export function OverlayFrame({ isTopmost, onClose, children }: OverlayFrameProps
         <Pressable
           aria-hidden
           accessible={false}
-          onPress={() => onClose()}
+          testID="overlay-backdrop"
+          onPress={() => onBackdropPress()}
           className="flex-1 bg-black/60"
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+      {/* The offset puts the bottom inset of `children` behind the keyboard. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        className="flex-1"
+      >
         {children}
       </KeyboardAvoidingView>
     </View>

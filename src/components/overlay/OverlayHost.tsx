@@ -1,4 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import {
+  type NavigationProp,
+  type ParamListBase,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {
   createContext,
   type Dispatch,
@@ -6,6 +11,7 @@ import {
   type ReactNode,
   type SetStateAction,
   useEffect,
+  useMemo,
   useState,
 } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -14,21 +20,29 @@ import { OverlayFrame } from './OverlayFrame';
 
 export interface OverlayEntry {
   children: ReactNode;
-  /** Called for the backdrop, the Android back button and the screen reader's escape gesture. */
+  /** Called for the Android back button and the screen reader's escape gesture. */
   onClose: () => void;
+  onBackdropPress: () => void;
 }
 
 /** Keyed by overlay ID, from bottom to top. */
 type OverlayEntries = ReadonlyMap<string, OverlayEntry>;
 
-export const OverlayContext = createContext<Dispatch<SetStateAction<OverlayEntries>> | null>(null);
+interface OverlayContextValue {
+  setEntries: Dispatch<SetStateAction<OverlayEntries>>;
+  hostNavigation: NavigationProp<ParamListBase>;
+}
+
+export const OverlayContext = createContext<OverlayContextValue | null>(null);
 
 /**
  * Draws the sheets and dialogs of one root route above its content, tab bar included. A route
  * pushed later, such as the Paywall, covers them and leaves their state intact.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const [entriesById, setEntriesById] = useState<OverlayEntries>(new Map());
+  const [entriesById, setEntries] = useState<OverlayEntries>(new Map());
+  const hostNavigation = useNavigation<NavigationProp<ParamListBase>>();
+  const contextValue = useMemo(() => ({ setEntries, hostNavigation }), [hostNavigation]);
   const isFocused = useIsFocused();
   const topEntry = [...entriesById.values()].at(-1);
 
@@ -42,7 +56,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   }, [isFocused, topEntry]);
 
   return (
-    <OverlayContext.Provider value={setEntriesById}>
+    <OverlayContext.Provider value={contextValue}>
       <View collapsable={false} aria-hidden={topEntry !== undefined} className="flex-1">
         {children}
       </View>

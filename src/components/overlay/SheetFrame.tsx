@@ -18,7 +18,9 @@ interface SheetFrameProps {
 }
 
 function SheetBackground(): ReactElement {
-  return <View className="absolute inset-0 rounded-t-sheet border border-border bg-surface" />;
+  return (
+    <View className="absolute inset-0 rounded-t-sheet border border-b-0 border-border bg-surface" />
+  );
 }
 
 function SheetHandle(): ReactElement {
@@ -58,6 +60,7 @@ export function SheetFrame({
           accessibilityLabel={null}
           enablePanDownToClose
           enableContentPanningGesture={false}
+          overDragResistanceFactor={0}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           onClose={onClose}

@@ -1,0 +1,5 @@
+/* A phone draws no focus outline. */
+input,
+textarea {
+  outline: none;
+}
