@@ -3,11 +3,15 @@ import type { Meter } from '../../types/song';
 import { listIndexes } from '../../utils/numbers';
 import { formatMeter, getTicksPerBar, TICKS_PER_SIXTEENTH } from '../timing';
 
-/** One entry per sixteenth note. A bar shorter than the pattern cuts it; a longer one wraps it. */
-export function listBarSteps(drumPreset: DrumPreset, voice: DrumVoice, meter: Meter): boolean[] {
+/** A step is a sixteenth note. */
+export function listBarStepIndexes(meter: Meter): number[] {
+  return listIndexes(getTicksPerBar(meter) / TICKS_PER_SIXTEENTH);
+}
+
+/** The pattern wraps in a bar that has more steps than it does. */
+export function hasDrumHit(drumPreset: DrumPreset, voice: DrumVoice, stepIndex: number): boolean {
   const steps = drumPreset.steps[voice];
-  const stepCount = getTicksPerBar(meter) / TICKS_PER_SIXTEENTH;
-  return listIndexes(stepCount).map((stepIndex) => steps[stepIndex % steps.length]);
+  return steps[stepIndex % steps.length];
 }
 
 export function matchesMeter(drumPreset: DrumPreset, meter: Meter): boolean {

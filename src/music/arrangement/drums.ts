@@ -3,7 +3,8 @@ import type { NoteEvent } from '../../types/arrangement';
 import { DRUM_VOICES, type DrumPreset, type DrumVoice } from '../../types/presets';
 import type { Meter } from '../../types/song';
 import { DRUM_NOTES } from '../generalMidi';
-import { getTicksPerBar, getTicksPerBeat, TICKS_PER_SIXTEENTH } from '../timing';
+import { getTicksPerBeat, TICKS_PER_SIXTEENTH } from '../timing';
+import { hasDrumHit, listBarStepIndexes } from './drumPatterns';
 import type { TimedSection } from './timeline';
 
 const ON_BEAT_VELOCITIES: Record<DrumVoice, number> = { kick: 105, snare: 100, hat: 80 };
@@ -20,7 +21,7 @@ export function arrangeDrums(timedSections: readonly TimedSection[], meter: Mete
   const events: NoteEvent[] = [];
   for (const { section, bars } of timedSections) {
     if (section.drumPresetId === null) continue;
-    const hits = getBarHits(getDrumPreset(section.drumPresetId), meter);
+    const hits = listBarHits(getDrumPreset(section.drumPresetId), meter);
     for (const bar of bars) {
       for (const { note, velocity, offsetTicks } of hits) {
         if (offsetTicks >= bar.durationTicks) break;
@@ -32,17 +33,15 @@ export function arrangeDrums(timedSections: readonly TimedSection[], meter: Mete
   return events;
 }
 
-/** The hits of one full bar. A bar shorter than the pattern cuts it; a longer one wraps it. */
-function getBarHits(preset: DrumPreset, meter: Meter): DrumHit[] {
+/** The hits of one full bar, in ascending order of `offsetTicks`. */
+function listBarHits(drumPreset: DrumPreset, meter: Meter): DrumHit[] {
   const ticksPerBeat = getTicksPerBeat(meter);
-  const stepCount = getTicksPerBar(meter) / TICKS_PER_SIXTEENTH;
   const hits: DrumHit[] = [];
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
+  for (const stepIndex of listBarStepIndexes(meter)) {
     const offsetTicks = stepIndex * TICKS_PER_SIXTEENTH;
     const velocities = offsetTicks % ticksPerBeat === 0 ? ON_BEAT_VELOCITIES : OFF_BEAT_VELOCITIES;
     for (const voice of DRUM_VOICES) {
-      const steps = preset.steps[voice];
-      if (steps[stepIndex % steps.length]) {
+      if (hasDrumHit(drumPreset, voice, stepIndex)) {
         hits.push({ note: DRUM_NOTES[voice], velocity: velocities[voice], offsetTicks });
       }
     }

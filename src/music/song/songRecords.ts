@@ -7,9 +7,9 @@ import {
   VELOCITY_RANGE,
 } from '../../types/limits';
 import type { ChordCard, Meter, Section, SectionKind, Song } from '../../types/song';
+import { appendSuffix } from '../../utils/appendSuffix';
 import { createId } from '../../utils/createId';
 import { mergeChanges } from '../../utils/immutable';
-import { truncateText } from '../../utils/text';
 
 /** The settings that a new card inherits from the card before it. */
 export type CardSettings = Pick<ChordCard, 'feelMode' | 'strumFeelId' | 'velocity'>;
@@ -106,8 +106,4 @@ export function getUniqueLabel(label: string, existingSections: readonly Section
     uniqueLabel = appendSuffix(baseLabel, ` ${ordinal}`, MAX_SECTION_LABEL_LENGTH);
   }
   return uniqueLabel;
-}
-
-function appendSuffix(text: string, suffix: string, maxLength: number): string {
-  return truncateText(text, maxLength - suffix.length) + suffix;
 }

@@ -2,7 +2,7 @@ import { DRUM_PRESETS, getDrumPreset } from '../../../seed/factoryPresets';
 import { TIME_SIG_NUM_RANGE } from '../../../types/limits';
 import type { Meter } from '../../../types/song';
 import { listIntegers } from '../../../utils/numbers';
-import { listBarSteps, matchesMeter } from '../drumPatterns';
+import { hasDrumHit, listBarStepIndexes, matchesMeter } from '../drumPatterns';
 
 const METERS = listIntegers(TIME_SIG_NUM_RANGE).flatMap((timeSigNum): Meter[] => [
   { timeSigNum, timeSigDen: 4 },
@@ -10,21 +10,21 @@ const METERS = listIntegers(TIME_SIG_NUM_RANGE).flatMap((timeSigNum): Meter[] =>
 ]);
 
 function formatPopSnare(meter: Meter) {
-  return listBarSteps(getDrumPreset('pop'), 'snare', meter)
-    .map((isHit) => (isHit ? 'x' : '.'))
+  return listBarStepIndexes(meter)
+    .map((stepIndex) => (hasDrumHit(getDrumPreset('pop'), 'snare', stepIndex) ? 'x' : '.'))
     .join('');
 }
 
-describe('listBarSteps', () => {
-  it('returns the whole pattern in 4/4', () => {
+describe('the steps of a bar', () => {
+  it('hold the whole pattern in 4/4', () => {
     expect(formatPopSnare({ timeSigNum: 4, timeSigDen: 4 })).toBe('....x.......x...');
   });
 
-  it('cuts the pattern in a shorter bar', () => {
+  it('cut the pattern in a shorter bar', () => {
     expect(formatPopSnare({ timeSigNum: 5, timeSigDen: 8 })).toBe('....x.....');
   });
 
-  it('wraps the pattern in a longer bar', () => {
+  it('wrap the pattern in a longer bar', () => {
     expect(formatPopSnare({ timeSigNum: 6, timeSigDen: 4 })).toBe('....x.......x.......x...');
   });
 });
