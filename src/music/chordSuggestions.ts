@@ -2,30 +2,22 @@ import { listChordVoicings } from './chords/libraryChords';
 import { getNoteMovement } from './chords/noteMovement';
 import { hasPitchClass, type PitchClassSet } from './chords/pitchClassSets';
 import { reduceToTriads } from './chords/voicingTriads';
-import { createKeyFitPredicate, detectKey, getMajorScale } from './keyDetection';
+import { createKeyFitPredicate, getMajorScale } from './keyDetection';
+import { getPitchClass } from './notes';
 import { encodeTriad, TRIAD_COUNT } from './prediction/triads';
-import { getSectionIndex } from './song/songQueries';
-import { listCardVoicings, listSongVoicings } from './song/songVoicings';
+import { createHarmony, type Harmony } from './song/songHarmony';
 import { suggestNextChords, type Triad } from './suggestions';
-import type { Song } from '../types/song';
-import type { Quality, Voicing, VoicingsById } from '../types/voicing';
+import type { Quality, Voicing } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';
 
 const SUGGESTION_COUNT = 5;
-/** Suggestions are seventh chords once this share of the used chords are. */
-const MIN_SEVENTH_CHORD_SHARE = 1 / 3;
+const MIN_FREQUENT_SHARE = 1 / 3;
 const SEVENTH_QUALITIES: readonly Quality[] = ['major7', 'minor7', 'dominant7'];
 const TRIAD_INTERVALS = { major: [0, 4, 7], minor: [0, 3, 7] };
 const MINOR_SEVENTH_SEMITONES = 10;
 const MAJOR_SEVENTH_SEMITONES = 11;
 
 type VoicingPredicate = (voicing: Voicing) => boolean;
-
-export interface SongPosition {
-  sectionId: string;
-  /** The index of the card to change, or `cards.length` to append. */
-  cardIndex: number;
-}
 
 export interface SongSuggestions {
   /** The last chord before the position, in any section. */
@@ -39,12 +31,17 @@ interface Suggestion {
   isNew: boolean;
 }
 
-/** Returns the scale that sevenths are taken from, or null when `voicings` are mostly triads. */
-function getSeventhScale(voicings: readonly Voicing[]): PitchClassSet | null {
-  const seventhCount = voicings.filter(({ quality }) => SEVENTH_QUALITIES.includes(quality)).length;
-  if (seventhCount < voicings.length * MIN_SEVENTH_CHORD_SHARE) return null;
-  const key = detectKey(voicings);
-  return key && getMajorScale(key.scaleRoot);
+function isSeventhChord({ quality }: Voicing): boolean {
+  return SEVENTH_QUALITIES.includes(quality);
+}
+
+function isInversion({ root, notes }: Voicing): boolean {
+  return getPitchClass(notes[0]) !== root;
+}
+
+function isFrequent(voicings: readonly Voicing[], predicate: VoicingPredicate): boolean {
+  const matchCount = voicings.filter(predicate).length;
+  return matchCount > 0 && matchCount >= voicings.length * MIN_FREQUENT_SHARE;
 }
 
 /** A major chord keeps the seventh that it already has (C7 in a blues), or else follows `scale`. */
@@ -64,77 +61,75 @@ function getSeventhNote(
   return root + (isMajorSeventh ? MAJOR_SEVENTH_SEMITONES : MINOR_SEVENTH_SEMITONES);
 }
 
-/** Without previous voicings, returns the first candidate, which is the library's basic shape. */
+/** Candidates are sevenths, and include inversions, only where `harmony` often has those. */
+function createCandidateLister(
+  { voicings, key }: Harmony,
+  isVoicingUnlocked: VoicingPredicate,
+): (triad: Triad) => Voicing[] {
+  const usesSevenths = isFrequent(voicings, isSeventhChord);
+  const usesInversions = isFrequent(voicings, isInversion);
+  const distinctVoicings = Array.from(new Set(voicings));
+  const isCandidate: VoicingPredicate = (voicing) =>
+    isVoicingUnlocked(voicing) && (usesInversions || !isInversion(voicing));
+
+  return (triad) => {
+    const triadNotes = TRIAD_INTERVALS[triad.quality].map((interval) => triad.root + interval);
+    if (key && usesSevenths) {
+      const seventhNote = getSeventhNote(triad, distinctVoicings, getMajorScale(key.scaleRoot));
+      const seventhNotes = [...triadNotes, seventhNote];
+      const sevenths = listChordVoicings(triad.root, seventhNotes).filter(isCandidate);
+      if (sevenths.length > 0) return sevenths;
+    }
+    return listChordVoicings(triad.root, triadNotes).filter(isCandidate);
+  };
+}
+
+/** Without `previousVoicing`, returns the first candidate, which is the library's basic shape. */
 function findNearestVoicing(
   candidates: readonly Voicing[],
-  previousVoicings: readonly Voicing[],
+  previousVoicing: Voicing | undefined,
 ): Voicing {
-  if (previousVoicings.length === 0) return candidates[0];
-  const previousNotes = previousVoicings[previousVoicings.length - 1].notes;
-  return findMinBy(candidates, ({ notes }) => getNoteMovement(previousNotes, notes));
+  if (!previousVoicing) return candidates[0];
+  return findMinBy(candidates, ({ notes }) => getNoteMovement(previousVoicing.notes, notes));
 }
 
 /** Returns one unlocked voicing per triad: those that fit the key first, each group by probability. */
 function rankSuggestions(
   previousVoicings: readonly Voicing[],
-  usedVoicings: readonly Voicing[],
+  harmony: Harmony,
   isVoicingUnlocked: VoicingPredicate,
 ): Suggestion[] {
-  const usedTriads = new Set(reduceToTriads(usedVoicings).map(encodeTriad));
-  const seventhScale = getSeventhScale(usedVoicings);
-  const listCandidates = (triad: Triad): Voicing[] => {
-    const triadNotes = TRIAD_INTERVALS[triad.quality].map((interval) => triad.root + interval);
-    if (seventhScale !== null) {
-      const seventhNotes = [...triadNotes, getSeventhNote(triad, usedVoicings, seventhScale)];
-      const sevenths = listChordVoicings(triad.root, seventhNotes).filter(isVoicingUnlocked);
-      if (sevenths.length > 0) return sevenths;
-    }
-    return listChordVoicings(triad.root, triadNotes).filter(isVoicingUnlocked);
-  };
-
+  const distinctVoicings = Array.from(new Set(harmony.voicings));
+  const usedTriads = new Set(reduceToTriads(distinctVoicings).map(encodeTriad));
+  const listCandidates = createCandidateLister(harmony, isVoicingUnlocked);
   const suggestions = suggestNextChords(reduceToTriads(previousVoicings), TRIAD_COUNT).map(
     (triad) => ({
-      voicing: findNearestVoicing(listCandidates(triad), previousVoicings),
+      voicing: findNearestVoicing(listCandidates(triad), previousVoicings.at(-1)),
       isNew: !usedTriads.has(encodeTriad(triad)),
     }),
   );
-  const fitsKey = createKeyFitPredicate(
-    usedVoicings.length > 0 ? usedVoicings : [suggestions[0].voicing],
-  );
+  const fitsKey = harmony.key
+    ? createKeyFitPredicate(distinctVoicings, harmony.key)
+    : createKeyFitPredicate([suggestions[0].voicing]);
   return [
     ...suggestions.filter(({ voicing }) => fitsKey(voicing)),
     ...suggestions.filter(({ voicing }) => !fitsKey(voicing)),
   ];
 }
 
-function listPreviousVoicings(
-  song: Song,
-  { sectionId, cardIndex }: SongPosition,
-  voicingsById: VoicingsById,
-): Voicing[] {
-  const sectionIndex = getSectionIndex(song, sectionId);
-  const previousCards = [
-    ...song.sections.slice(0, sectionIndex).flatMap(({ cards }) => cards),
-    ...song.sections[sectionIndex].cards.slice(0, cardIndex),
-  ];
-  return listCardVoicings(previousCards, voicingsById);
-}
-
 /**
- * Suggests five chords for `position`, best first, at least one of them new to the song.
- * `isVoicingUnlocked` must accept the free triads.
+ * Suggests five chords to follow the first `previousChordCount` of a song's `harmony`, best first,
+ * at least one of them new to the song. `isVoicingUnlocked` must accept the free triads.
  */
 export function suggestSongVoicings(
-  song: Song,
-  position: SongPosition,
-  voicingsById: VoicingsById,
+  harmony: Harmony,
+  previousChordCount: number,
   isVoicingUnlocked: VoicingPredicate,
 ): SongSuggestions {
-  const songVoicings = listSongVoicings(song, voicingsById);
-  const previousVoicings = listPreviousVoicings(song, position, voicingsById);
+  const previousVoicings = harmony.voicings.slice(0, previousChordCount);
   // The first chord of a song follows its last, as in a loop.
-  const contextVoicings = previousVoicings.length > 0 ? previousVoicings : songVoicings;
-  const ranking = rankSuggestions(contextVoicings, songVoicings, isVoicingUnlocked);
+  const contextVoicings = previousVoicings.length > 0 ? previousVoicings : harmony.voicings;
+  const ranking = rankSuggestions(contextVoicings, harmony, isVoicingUnlocked);
 
   const suggestions = ranking.slice(0, SUGGESTION_COUNT);
   const bestNewSuggestion = ranking.find(({ isNew }) => isNew);
@@ -152,7 +147,7 @@ export function suggestPaletteVoicings(
   padVoicings: readonly Voicing[],
   isVoicingUnlocked: VoicingPredicate,
 ): Voicing[] {
-  return rankSuggestions(padVoicings, padVoicings, isVoicingUnlocked)
+  return rankSuggestions(padVoicings, createHarmony(padVoicings), isVoicingUnlocked)
     .filter(({ isNew }) => isNew)
     .slice(0, SUGGESTION_COUNT)
     .map(({ voicing }) => voicing);

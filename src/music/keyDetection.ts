@@ -70,13 +70,13 @@ export function getMajorScale(scaleRoot: number): PitchClassSet {
 }
 
 /**
- * Returns a predicate for the voicings whose notes all lie in the scale of the detected key, in its
+ * Returns a predicate for the voicings whose notes all lie in the scale of `key`, in its
  * dominant seventh or in one of `usedVoicings`. Every voicing fits an empty list.
  */
 export function createKeyFitPredicate(
   usedVoicings: readonly Voicing[],
+  key: MusicalKey | null = detectKey(usedVoicings),
 ): (voicing: Voicing) => boolean {
-  const key = detectKey(usedVoicings);
   if (!key) return () => true;
   const allowedSets = [
     getMajorScale(key.scaleRoot),

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { toStorageError, type StorageError } from '../database/storageError';
 import { removeCardsWithMissingVoicings } from '../music/song/cardEdits';
+import { EMPTY_HARMONY, type Harmony, updateHarmony } from '../music/song/songHarmony';
 import type { Song } from '../types/song';
 import type { Voicing } from '../types/voicing';
 import { assertStorableSong } from './data/assertStorableSong';
@@ -22,6 +23,8 @@ export interface EditOptions {
 
 export interface SongEditorState extends SongSelection {
   song: Song | null;
+  /** The chords and key of `song`. It keeps its identity through edits that change no chord. */
+  harmony: Harmony;
   canUndo: boolean;
   canRedo: boolean;
   /** The last failed save, for as long as any song has unsaved edits, also after it is closed. */
@@ -38,6 +41,7 @@ export interface SongEditorState extends SongSelection {
   redoEdit(): void;
   /** Saves all unsaved edits and updates `saveError`. Never rejects. */
   saveEdits(): Promise<void>;
+  /** An active loop moves to the section of `cursor`, and ends when `cursor` is null. */
   setCursor(cursor: SongCursor | null): void;
   setLoopedSectionId(sectionId: string | null): void;
 }
@@ -58,6 +62,7 @@ interface EditingSession {
 
 const CLOSED_STATE = {
   song: null,
+  harmony: EMPTY_HARMONY,
   cursor: null,
   loopedSectionId: null,
   canUndo: false,
@@ -77,9 +82,18 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
     saveEdits,
     undoEdit: () => applyHistoryStep('undo'),
     redoEdit: () => applyHistoryStep('redo'),
-    setCursor: (cursor) => updateSelection({ cursor }),
+    setCursor,
     setLoopedSectionId: (loopedSectionId) => updateSelection({ loopedSectionId }),
   }));
+
+  voicingStore.subscribe(() => {
+    const { song } = store.getState();
+    if (song) store.setState({ harmony: getHarmony(song) });
+  });
+
+  function getHarmony(song: Song): Harmony {
+    return updateHarmony(store.getState().harmony, song, voicingStore.getState().voicingsById);
+  }
 
   function openSong(songId: string): Promise<void> {
     requestedSongId = songId;
@@ -104,7 +118,13 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
   function setSession(nextSession: EditingSession | null): void {
     session = nextSession;
     releaseSavedDrafts(context, session?.draft.song.id);
-    store.setState({ ...CLOSED_STATE, song: session?.draft.song ?? null });
+    const song = session?.draft.song;
+    store.setState(song ? { ...CLOSED_STATE, song, harmony: getHarmony(song) } : CLOSED_STATE);
+  }
+
+  function setCursor(cursor: SongCursor | null): void {
+    const isLooping = store.getState().loopedSectionId !== null;
+    updateSelection({ cursor, loopedSectionId: isLooping && cursor ? cursor.sectionId : null });
   }
 
   /** The playhead lags an edit by up to a bar, so `changes` can refer to a removed record. */
@@ -150,6 +170,7 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
   function publishSession({ draft: { song }, history }: EditingSession): void {
     store.setState((state) => ({
       song,
+      harmony: getHarmony(song),
       ...history.getAvailability(),
       ...reconcileSelection(state, song),
     }));

@@ -40,7 +40,7 @@ test('a free user plays a two-section song with drums within 12 taps of the tour
   await pressButton(page, 'Play song');
 
   await expect(getControl(page, 'button', 'Stop song')).toBeVisible();
-  await expect(page.getByText('2 sections · 0:16')).toBeVisible();
+  await expect(page.getByText('C major · 0:16')).toBeVisible();
   // Playback starts at the chorus, 8 seconds into the song.
   await expect(page.getByText(/^0:(09|1\d)$/)).toBeVisible();
   expect(eventCounts).toMatchObject({ keydown: 0, input: 0 });

@@ -84,34 +84,46 @@ function observeChange(source: ClassifiedChord, target: ClassifiedChord): Observ
   ];
 }
 
-/** The square root keeps a long two-chord vamp from outweighing every other chord. */
-function mergeByFrequency(observations: readonly Observation[], chordCount: number): Observation[] {
-  const totalsByCell = new Map<string, Observation>();
-  for (const { table, row, column } of observations) {
-    const cellKey = `${table}${row * SEMITONES_PER_OCTAVE + column}`;
-    const count = (totalsByCell.get(cellKey)?.value ?? 0) + 1;
-    totalsByCell.set(cellKey, createFeature(table, row, column, count));
+/** Observes each distinct chord and chord change once, and maps the result to its count. */
+function countObservations(progression: readonly ClassifiedChord[]): Map<Observation[], number> {
+  const getChangeObserver = memoize((source: ClassifiedChord) =>
+    memoize((target: ClassifiedChord) => observeChange(source, target)),
+  );
+  const chordObservations = progression.map(memoize(observeChord));
+  const changeObservations = progression
+    .slice(1)
+    .map((target, sourceIndex) => getChangeObserver(progression[sourceIndex])(target));
+
+  const counts = new Map<Observation[], number>();
+  for (const observations of chordObservations.concat(changeObservations)) {
+    counts.set(observations, (counts.get(observations) ?? 0) + 1);
   }
-  return Array.from(totalsByCell.values(), ({ table, row, column, value: count }) =>
-    createFeature(table, row, column, FREQUENCY_SCALE * Math.sqrt(count / chordCount)),
+  return counts;
+}
+
+/** The square root keeps a long two-chord vamp from outweighing every other chord. */
+function observeFrequencies(progression: readonly ClassifiedChord[]): Observation[] {
+  const totalsByCell = new Map<string, Observation>();
+  countObservations(progression).forEach((count, observations) => {
+    for (const { table, row, column } of observations) {
+      const cellKey = `${table}${row * SEMITONES_PER_OCTAVE + column}`;
+      const total = (totalsByCell.get(cellKey)?.value ?? 0) + count;
+      totalsByCell.set(cellKey, createFeature(table, row, column, total));
+    }
+  });
+  return Array.from(totalsByCell.values(), ({ table, row, column, value: total }) =>
+    createFeature(table, row, column, FREQUENCY_SCALE * Math.sqrt(total / progression.length)),
   );
 }
 
 /** Returns the features of each pitch class as the tonic of the non-empty `progression`. */
 export function getTonicFeatures(progression: readonly ClassifiedChord[]): Feature[][] {
-  const [{ root: firstRoot, triadType: firstTriadType }, ...laterChords] = progression;
+  const [{ root: firstRoot, triadType: firstTriadType }] = progression;
   const firstChordValue = Math.min(1, Math.sqrt(FIRST_CHORD_DECAY_LENGTH / progression.length));
-  const repeatedObservations = progression
-    .flatMap(memoize(observeChord))
-    .concat(
-      laterChords.flatMap((chord, previousIndex) =>
-        observeChange(progression[previousIndex], chord),
-      ),
-    );
   const observations: Observation[] = [
     createFeature('firstRoot', 0, firstRoot, firstChordValue),
     createFeature('firstTriad', firstTriadType, firstRoot, firstChordValue),
-    ...mergeByFrequency(repeatedObservations, progression.length),
+    ...observeFrequencies(progression),
   ];
 
   return PITCH_CLASSES.map((tonic) =>

@@ -1,23 +1,30 @@
-import { getCardVoicing } from './songQueries';
+import { getCardVoicing, getSectionIndex } from './songQueries';
 import type { ChordCard, Song } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
 import { mapItems, mergeChanges } from '../../utils/immutable';
 
+export interface CardPosition {
+  sectionId: string;
+  /** The index of a card, or `cards.length` for the end of the section. */
+  cardIndex: number;
+}
+
 /** Returns one voicing per card in playing order, skipping rests. */
-export function listCardVoicings(
-  cards: readonly ChordCard[],
-  voicingsById: VoicingsById,
-): Voicing[] {
-  return cards
+export function listSongVoicings(song: Song, voicingsById: VoicingsById): Voicing[] {
+  return song.sections
+    .flatMap(({ cards }) => cards)
     .map((card) => getCardVoicing(card, voicingsById))
     .filter((voicing) => voicing !== null);
 }
 
-export function listSongVoicings(song: Song, voicingsById: VoicingsById): Voicing[] {
-  return listCardVoicings(
-    song.sections.flatMap(({ cards }) => cards),
-    voicingsById,
-  );
+/** The number of entries of `listSongVoicings` that play before a position. */
+export function countChordsBefore(song: Song, { sectionId, cardIndex }: CardPosition): number {
+  const sectionIndex = getSectionIndex(song, sectionId);
+  return song.sections
+    .slice(0, sectionIndex)
+    .flatMap(({ cards }) => cards)
+    .concat(song.sections[sectionIndex].cards.slice(0, cardIndex))
+    .filter(({ voicingId }) => voicingId !== null).length;
 }
 
 /** `voicingIds` is parallel to `listSongVoicings`. Unchanged records keep their identity. */

@@ -131,6 +131,26 @@ describe('undo and redo', () => {
   });
 });
 
+describe('harmony', () => {
+  it('keeps its identity through an edit that changes no chord', () => {
+    const { harmony } = getState();
+    getState().applyEdit((song) => updateCard(song, FACTORY_CARD.id, { beats: 8 }));
+    expect(getState().harmony).toBe(harmony);
+  });
+
+  it('follows a chord edit', () => {
+    getState().applyEdit((song) => removeCard(song, CUSTOM_CARD.id));
+    expect(getState().harmony.voicings).toMatchObject([{ name: 'C' }]);
+  });
+
+  it('follows an edit of a custom voicing', async () => {
+    await stores.voicingStore
+      .getState()
+      .updateVoicing(VOICING.id, { name: 'Dm', notes: [62, 65, 69] });
+    expect(getState().harmony.voicings[0].notes).toEqual([62, 65, 69]);
+  });
+});
+
 describe('selection', () => {
   it('moves the cursor to the section start when its card is removed', () => {
     getState().setCursor({ sectionId: SECTION.id, cardId: FACTORY_CARD.id });

@@ -1,5 +1,7 @@
 import { buildSongWithCards } from '../../../test/support/songBuilders';
 import { createTestServices } from '../../../test/support/testServices';
+import { updateSection } from '../../music/song/sectionEdits';
+import { setSongTempo } from '../../music/song/songEdits';
 import { loadAppStores } from '../appStores';
 import { connectSongPlayback, playOpenSong } from '../songPlayback';
 
@@ -24,13 +26,41 @@ it('prefills the bar cache when a song opens', async () => {
   const prefillCache = jest.spyOn(transport, 'prefillCache');
 
   connectSongPlayback(stores, song.id);
+  jest.advanceTimersByTime(300);
 
   expect(prefillCache).toHaveBeenCalledWith(expect.objectContaining({ durationTicks: 1920 }));
+});
+
+it('arranges a stopped song once after consecutive edits', async () => {
+  const { stores, song, transport } = await openSongWithCustomChord();
+  connectSongPlayback(stores, song.id);
+  const prefillCache = jest.spyOn(transport, 'prefillCache');
+  const { applyEdit } = stores.songEditorStore.getState();
+
+  applyEdit((openSong) => setSongTempo(openSong, 121));
+  applyEdit((openSong) => setSongTempo(openSong, 122));
+  jest.advanceTimersByTime(300);
+
+  expect(prefillCache.mock.calls.map(([{ tempo }]) => tempo)).toEqual([122]);
+});
+
+it('does not update a playing song after a lyrics edit', async () => {
+  const { stores, song, transport } = await openSongWithCustomChord();
+  connectSongPlayback(stores, song.id);
+  stores.playbackStore.setState({ status: 'playing' });
+  const updateSong = jest.spyOn(transport, 'updateSong');
+
+  stores.songEditorStore
+    .getState()
+    .applyEdit((openSong) => updateSection(openSong, song.sections[0].id, { lyrics: 'La' }));
+
+  expect(updateSong).not.toHaveBeenCalled();
 });
 
 it('passes the new notes of an edited custom voicing to the transport', async () => {
   const { stores, song, voicing, transport } = await openSongWithCustomChord();
   connectSongPlayback(stores, song.id);
+  stores.playbackStore.setState({ status: 'playing' });
   const updateSong = jest.spyOn(transport, 'updateSong');
 
   await stores.voicingStore

@@ -50,7 +50,6 @@ export function SectionSuggestions({ section }: { section: Section }): ReactElem
       </View>
       {isTemplateSheetOpen && (
         <ProgressionTemplateSheet
-          song={song}
           sectionId={section.id}
           onClose={() => setIsTemplateSheetOpen(false)}
         />

@@ -8,8 +8,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
-import { useSongEditor, useVoicings } from '../../../hooks/useStores';
-import { detectKey } from '../../../music/keyDetection';
+import { useSongEditor } from '../../../hooks/useStores';
 import { listSongVoicings } from '../../../music/song/songVoicings';
 import { getSemitoneRange } from '../../../music/song/transposeSong';
 import type { Song } from '../../../types/song';
@@ -17,7 +16,7 @@ import type { Song } from '../../../types/song';
 const VISIBLE_CHORD_COUNT = 4;
 
 function TransposeControls({ song, onDone }: { song: Song; onDone: () => void }): ReactElement {
-  const voicingsById = useVoicings((state) => state.voicingsById);
+  const harmony = useSongEditor((state) => state.harmony);
   const {
     semitones,
     transposition,
@@ -27,15 +26,14 @@ function TransposeControls({ song, onDone }: { song: Song; onDone: () => void })
     togglePreview,
     confirmTransposition,
   } = useTransposition(song, onDone);
-  const originalVoicings = listSongVoicings(song, voicingsById);
   const transposedVoicings = listSongVoicings(transposition.song, transposition.voicingsById);
 
   return (
     <>
       <SemitoneStepper
         semitones={semitones}
-        range={getSemitoneRange(originalVoicings)}
-        originalKey={detectKey(originalVoicings)}
+        range={getSemitoneRange(harmony.voicings)}
+        originalKey={harmony.key}
         onChange={changeSemitones}
       />
       <SectionLabel label="Starts with" />

@@ -1,29 +1,24 @@
 import { useMemo } from 'react';
 
 import { isVoicingLocked } from '../../../entitlement/locks';
-import { useIsPro, useVoicings } from '../../../hooks/useStores';
-import {
-  type SongPosition,
-  type SongSuggestions,
-  suggestSongVoicings,
-} from '../../../music/chordSuggestions';
+import { useIsPro, useSongEditor } from '../../../hooks/useStores';
+import { type SongSuggestions, suggestSongVoicings } from '../../../music/chordSuggestions';
+import { type CardPosition, countChordsBefore } from '../../../music/song/songVoicings';
 import type { Song } from '../../../types/song';
 
-export function useSongSuggestions(
-  song: Song,
-  { sectionId, cardIndex }: SongPosition,
-): SongSuggestions {
-  const voicingsById = useVoicings((state) => state.voicingsById);
+/** `song` must be the open song. */
+export function useSongSuggestions(song: Song, position: CardPosition): SongSuggestions {
+  const harmony = useSongEditor((state) => state.harmony);
   const isPro = useIsPro();
+  const previousChordCount = countChordsBefore(song, position);
 
   return useMemo(
     () =>
       suggestSongVoicings(
-        song,
-        { sectionId, cardIndex },
-        voicingsById,
+        harmony,
+        previousChordCount,
         (voicing) => !isVoicingLocked(voicing, isPro),
       ),
-    [song, sectionId, cardIndex, voicingsById, isPro],
+    [harmony, previousChordCount, isPro],
   );
 }

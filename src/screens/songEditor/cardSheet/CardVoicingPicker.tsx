@@ -1,9 +1,8 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { VoicingPickerSheet } from '../../../components/voicing/VoicingPickerSheet';
-import { useVoicings } from '../../../hooks/useStores';
-import type { SongPosition } from '../../../music/chordSuggestions';
-import { listSongVoicings } from '../../../music/song/songVoicings';
+import { useSongEditor } from '../../../hooks/useStores';
+import type { CardPosition } from '../../../music/song/songVoicings';
 import type { Song } from '../../../types/song';
 import { useSongSuggestions } from '../assist/useSongSuggestions';
 
@@ -11,7 +10,7 @@ interface CardVoicingPickerProps {
   title: string;
   subtitle?: string;
   song: Song;
-  position: SongPosition;
+  position: CardPosition;
   selectedVoicingId?: string;
   headerTrailing?: ReactNode;
   /** `voicingId` is null for a rest. */
@@ -26,9 +25,8 @@ export function CardVoicingPicker({
   onSelect,
   ...pickerProps
 }: CardVoicingPickerProps): ReactElement {
-  const voicingsById = useVoicings((state) => state.voicingsById);
   const suggestions = useSongSuggestions(song, position);
-  const usedVoicings = useMemo(() => listSongVoicings(song, voicingsById), [song, voicingsById]);
+  const usedVoicings = useSongEditor((state) => state.harmony.voicings);
 
   return (
     <VoicingPickerSheet
