@@ -14,13 +14,13 @@ test.beforeEach(async ({ page }) => {
 
 test('sends a test note on the channel chosen before a restart', async ({ page }) => {
   await page.evaluate(() => midiControls.connectUsb());
-  await pressButton(page, 'Channel 1');
+  await pressButton(page, 'Channel 1 for Computer');
   await getControl(page, 'radio', 'Channel 9').click();
 
   await page.reload();
   await openMidiConnections(page);
   await page.evaluate(() => midiControls.connectUsb());
-  await pressButton(page, 'Send a test note');
+  await pressButton(page, 'Send a test note to Computer');
 
   const [firstMessage] = await page.evaluate(() => midiControls.getSentMessages());
   expect(firstMessage).toMatchObject({ type: 'noteOn', channel: 9, note: 60 });

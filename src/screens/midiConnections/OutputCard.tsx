@@ -50,6 +50,7 @@ export function OutputCard({ output, icon }: OutputCardProps): ReactElement {
           <ActionRow
             icon="tune-vertical"
             title={`Channel ${output.channel}`}
+            accessibilityLabel={`Channel ${output.channel} for ${output.name}`}
             description={describePartChannels(output)}
             trailingIcon="chevron-right"
             onPress={() => setIsChannelSheetOpen(true)}
@@ -57,6 +58,7 @@ export function OutputCard({ output, icon }: OutputCardProps): ReactElement {
           <SwitchRow
             icon="metronome"
             title="Clock out"
+            accessibilityLabel={`Clock out to ${output.name}`}
             description="Sends your tempo, start and stop"
             value={output.clockOut}
             onChange={(clockOut) => void updateOutput(output.id, { clockOut })}
@@ -64,6 +66,7 @@ export function OutputCard({ output, icon }: OutputCardProps): ReactElement {
           <ActionRow
             icon="music-note"
             title="Send a test note"
+            accessibilityLabel={`Send a test note to ${output.name}`}
             trailingIcon="play"
             onPress={() => sendTestNote(output.id)}
           />

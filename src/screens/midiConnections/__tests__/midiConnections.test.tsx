@@ -34,7 +34,7 @@ async function launchMidiConnections(options) {
 }
 
 async function selectChannel(channel) {
-  await pressButton('Channel 1');
+  await pressButton('Channel 1 for Computer');
   await pressControl('radio', `Channel ${channel}`);
   await pressButton('Close');
 }
@@ -78,7 +78,7 @@ describe('outputs', () => {
   it('sends a test note and ends it', async () => {
     const { midiOut } = await launchMidiConnections({ ports: [USB_PORT] });
 
-    await pressButton('Send a test note');
+    await pressButton('Send a test note to Computer');
     await advanceTime(500);
 
     expect(midiOut.getSentMessages()).toMatchObject([
@@ -109,13 +109,13 @@ describe('outputs', () => {
   it('keeps the channel and clock across a reconnect', async () => {
     const { midiOut } = await launchMidiConnections({ ports: [USB_PORT] });
     await selectChannel(5);
-    await pressControl('switch', 'Clock out');
+    await pressControl('switch', 'Clock out to Computer');
 
     await runAndSettle(() => midiOut.disconnectOutput(USB_PORT.id));
     await runAndSettle(() => midiOut.connectOutput(USB_PORT));
 
-    expect(screen.getByRole('button', { name: 'Channel 5' })).toBeOnTheScreen();
-    expect(getSwitch('Clock out')).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Channel 5 for Computer' })).toBeOnTheScreen();
+    expect(getSwitch('Clock out to Computer')).toBeChecked();
   });
 
   it('keeps the settings of every output across a restart', async () => {
@@ -124,19 +124,19 @@ describe('outputs', () => {
     await pressControl('switch', 'Computer');
     await pressControl('switch', 'Chordlark');
     await selectChannel(5);
-    await pressControl('switch', 'Clock out');
+    await pressControl('switch', 'Clock out to Computer');
 
     await restartApp(services, { midiOut: createMidiOut({ ports }) });
     await openMidiConnections();
 
     expect(getSwitch('Computer')).not.toBeChecked();
-    expect(screen.getByRole('button', { name: 'Channel 5' })).toBeOnTheScreen();
-    expect(getSwitch('Clock out')).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Channel 5 for Computer' })).toBeOnTheScreen();
+    expect(getSwitch('Clock out to Computer')).toBeChecked();
   });
 
   it('closes the channel sheet when its output is lost', async () => {
     const { midiOut } = await launchMidiConnections({ ports: [USB_PORT] });
-    await pressButton('Channel 1');
+    await pressButton('Channel 1 for Computer');
 
     await runAndSettle(() => midiOut.disconnectOutput(USB_PORT.id));
 
@@ -202,7 +202,7 @@ describe('sound and timing', () => {
 
   it('ends a sounding note and sends All Notes Off on "Stop all notes"', async () => {
     const { midiOut } = await launchMidiConnections({ ports: [USB_PORT] });
-    await pressButton('Send a test note');
+    await pressButton('Send a test note to Stage Piano');
 
     await pressButton('Stop all notes');
 
