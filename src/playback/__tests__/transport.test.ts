@@ -51,6 +51,19 @@ describe('playing a song', () => {
     expect(selectBeats()).toEqual([null, 0, null]);
   });
 
+  it('sends no MIDI for a local-only song', async () => {
+    const { midiOut, transport } = await startSong({ ...SONG, isLocalOnly: true });
+    transport.stop();
+    expect(midiOut.getSentMessages()).toEqual([]);
+  });
+
+  it('plays a local-only song while local sound is off', async () => {
+    const { audio, clock, transport } = createPlaybackHarness({ isLocalSoundEnabled: false });
+    transport.playSong({ ...SONG, isLocalOnly: true }, 0);
+    await clock.advanceTime(100);
+    expect(getPeak(audio.getPlayingPlayers()[0].getPcm())).toBeGreaterThan(0);
+  });
+
   it('shows the title on the lock screen', async () => {
     const { audio } = await startSong({ ...SONG, title: 'Paper Boats' });
     expect(audio.getPlayingPlayers()[0].lockScreenTitle).toBe('Paper Boats');

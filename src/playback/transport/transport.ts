@@ -9,7 +9,7 @@ import { PAD_PLAYER_COUNT } from '../../services/audio/audioServices';
 import type { CancelTimer } from '../../services/audio/clock';
 import type { Arrangement } from '../../types/arrangement';
 import { getEndTick } from '../../utils/tickRanges';
-import { hasLocalSound, listClockOutputIds } from '../midi/midiRouting';
+import { DEFAULT_MIDI_ROUTING, hasLocalSound, listClockOutputIds } from '../midi/midiRouting';
 import type { PlaybackContext } from '../playbackContext';
 import { STOPPED_TRANSPORT_STATE } from '../playbackState';
 
@@ -23,6 +23,8 @@ export interface PlayableSong {
   title: string;
   arrangement: Arrangement;
   loopSectionId: string | null;
+  /** Sounds on this device and sends no MIDI, whatever the routing. */
+  isLocalOnly?: boolean;
 }
 
 /** Runs a song or Jam's MIDI clock. Starting one stops the other. */
@@ -51,8 +53,13 @@ export function createTransport(context: PlaybackContext): Transport {
   let currentSong: PlayableSong | null = null;
   let cancelPrefill: CancelTimer | null = null;
 
+  const sessionContext: PlaybackContext = {
+    ...context,
+    getRouting: () => (currentSong?.isLocalOnly ? DEFAULT_MIDI_ROUTING : getRouting()),
+  };
+
   function createSongRequest({ arrangement, loopSectionId }: PlayableSong): ProgramRequest {
-    return { arrangement, loopSectionId, isAudible: hasLocalSound(getRouting()) };
+    return { arrangement, loopSectionId, isAudible: hasLocalSound(sessionContext.getRouting()) };
   }
 
   function stop(): void {
@@ -89,7 +96,7 @@ export function createTransport(context: PlaybackContext): Transport {
     prepareForSession();
     const progressReporter = startProgressReporter(context);
     currentSong = song;
-    session = startSession(context, {
+    session = startSession(sessionContext, {
       request: createSongRequest(song),
       // Song Position counts sixteenths, and clock pulses must fall on bar lines.
       startSongTick: startTick - (startTick % TICKS_PER_SIXTEENTH),
@@ -123,7 +130,7 @@ export function createTransport(context: PlaybackContext): Transport {
     },
     startJamClock(tempo) {
       prepareForSession();
-      session = startSession(context, {
+      session = startSession(sessionContext, {
         request: createJamClockRequest(tempo),
         startSongTick: 0,
         lockScreenTitle: JAM_CLOCK_TITLE,

@@ -37,7 +37,7 @@ export function useClipPlayback(
   function startSound(): void {
     setTimerFrameIndex(0);
     playback.transport.playSong(
-      { songId, title: LOCK_SCREEN_TITLE, arrangement, loopSectionId: null },
+      { songId, title: LOCK_SCREEN_TITLE, arrangement, loopSectionId: null, isLocalOnly: true },
       0,
     );
   }
