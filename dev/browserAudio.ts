@@ -3,9 +3,12 @@ import { Asset } from 'expo-asset';
 import type { SampleLoader } from '../src/audio/sampleBank';
 import type { AudioFileStore } from '../src/services/audio/audioFileStore';
 import { createAudioServices, type AudioServices } from '../src/services/audio/audioServices';
+import type { Clock } from '../src/services/audio/clock';
 import { expoAudioOutput } from '../src/services/audio/expoAudioOutput';
 import { SAMPLE_ASSETS } from '../src/services/audio/sampleAssets';
 import { systemClock } from '../src/services/audio/systemClock';
+
+const IDLE_TIMEOUT_MS = 16;
 
 const blobFileStore: AudioFileStore = {
   writeFile: (chunks) =>
@@ -21,21 +24,33 @@ const fetchSampleLoader: SampleLoader = {
   },
 };
 
-/** A browser rejects a `play()` that a quick stop interrupts, and expo-audio leaves it unhandled. */
-function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
-  const { reason } = event;
-  if (!(reason instanceof DOMException && reason.message.includes('play() request'))) return;
-  event.preventDefault();
-  event.stopImmediatePropagation();
+/** Unlike React Native, a busy or hidden browser tab can postpone idle callbacks indefinitely. */
+const browserClock: Clock = {
+  ...systemClock,
+  yieldToUi: () =>
+    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
+};
+
+/**
+ * A browser rejects a `play()` that a quick stop interrupts. expo-audio discards that promise, so
+ * the rejection would open the development error overlay.
+ */
+function ignoreInterruptedPlay(): void {
+  const { play } = HTMLAudioElement.prototype;
+  HTMLAudioElement.prototype.play = function playUntilInterrupted() {
+    return play.call(this).catch((error: unknown) => {
+      if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
+    });
+  };
 }
 
 /** expo-audio runs in a browser, but expo-file-system does not. */
 export function createBrowserAudioServices(): AudioServices {
-  window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
+  ignoreInterruptedPlay();
   return createAudioServices({
     output: expoAudioOutput,
     fileStore: blobFileStore,
     sampleLoader: fetchSampleLoader,
-    clock: systemClock,
+    clock: browserClock,
   });
 }

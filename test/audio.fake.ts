@@ -18,7 +18,12 @@ const jestClock: Clock = {
 /** The real mixer, samples and Synth over in-memory files and fake players. */
 export interface FakeAudio extends AudioServices {
   /** Tests assign these to change how the device behaves. */
-  readonly device: { startLatencyMs: number; isDiskFull: boolean; maxPlayerCount: number };
+  readonly device: {
+    loadDurationMs: number;
+    startLatencyMs: number;
+    isDiskFull: boolean;
+    maxPlayerCount: number;
+  };
   /** The player of each `play` call, in call order, released ones included. */
   getStartedPlayers(): FakeClipPlayer[];
   /** Players that have not been released. */
@@ -30,7 +35,7 @@ export interface FakeAudio extends AudioServices {
 }
 
 export function createFakeAudio(clock: Clock | FakeClock = jestClock): FakeAudio {
-  const device = { startLatencyMs: 40, isDiskFull: false, maxPlayerCount: 15 };
+  const device = { loadDurationMs: 0, startLatencyMs: 40, isDiskFull: false, maxPlayerCount: 15 };
   const chunksByUri = new Map<string, readonly Uint8Array[]>();
   const startedPlayers: FakeClipPlayer[] = [];
   let players: FakeClipPlayer[] = [];
@@ -62,6 +67,7 @@ export function createFakeAudio(clock: Clock | FakeClock = jestClock): FakeAudio
       const player = createFakeClipPlayer({
         ...options,
         durationMs: pcmByteCount / Int16Array.BYTES_PER_ELEMENT / FRAMES_PER_MS,
+        loadDurationMs: device.loadDurationMs,
         getPcm: () => decodeClip(chunks),
         getTimeMs: clock.getTimeMs,
         getStartLatencyMs: () => device.startLatencyMs,

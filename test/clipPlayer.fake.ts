@@ -3,7 +3,7 @@ import type { CancelTimer, Clock } from '../src/services/audio/clock';
 
 /** One `play` call. */
 export interface ClipStart {
-  /** When the sound began: the call's time plus the start latency. */
+  /** When the sound began: the call's time plus any buffering and the start latency. */
   timeMs: number;
   positionMs: number;
   volume: number;
@@ -29,6 +29,8 @@ export interface FakeClipPlayer extends ClipPlayer {
 
 interface FakeClipPlayerOptions extends ClipPlayerOptions {
   durationMs: number;
+  /** Buffering time after creation and after each seek. */
+  loadDurationMs: number;
   getPcm(): Int16Array;
   getTimeMs: Clock['getTimeMs'];
   getStartLatencyMs(): number;
@@ -39,6 +41,7 @@ interface FakeClipPlayerOptions extends ClipPlayerOptions {
 export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPlayer {
   const { uri, isLooping, durationMs, statusIntervalMs, getTimeMs, onEvent } = options;
   let anchor = { timeMs: 0, positionMs: 0 };
+  let loadedTimeMs = getTimeMs() + options.loadDurationMs;
   let cancelStatus: CancelTimer | undefined;
 
   function getPositionMs() {
@@ -84,10 +87,16 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
     releaseTimeMs: null,
     getPcm: options.getPcm,
 
+    async waitUntilLoaded() {
+      assertNotReleased();
+      const delayMs = loadedTimeMs - getTimeMs();
+      if (delayMs > 0)
+        await new Promise<void>((resolve) => options.scheduleEvent(resolve, delayMs));
+    },
     play() {
       assertNotReleased();
       halt();
-      anchor.timeMs += options.getStartLatencyMs();
+      anchor.timeMs = Math.max(anchor.timeMs, loadedTimeMs) + options.getStartLatencyMs();
       player.isPlaying = true;
       player.starts.push({ ...anchor, volume: player.volume });
       scheduleStatus();
@@ -100,7 +109,8 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
     async seekTo(positionMs) {
       assertNotReleased();
       await Promise.resolve();
-      anchor = { timeMs: getTimeMs(), positionMs };
+      loadedTimeMs = getTimeMs() + options.loadDurationMs;
+      anchor = { timeMs: loadedTimeMs, positionMs };
     },
     setVolume(volume) {
       assertNotReleased();

@@ -6,7 +6,6 @@ import { createSampleBank, type SampleLoader } from './sampleBank';
 import { type ChunkWriter, type RenderOptions, streamTimeline } from './streamTimeline';
 import { createLoopTimeline, createSongTimeline, limitToFileDuration } from './timeline';
 import type { Arrangement, TickRange } from '../types/arrangement';
-import type { Instrument } from '../types/song';
 
 const TIME_SLICE_MS = 8;
 
@@ -31,8 +30,6 @@ export interface SongClip extends WavClip {
  * or end mid-bar. A render resolves with null when `options.signal` aborts it.
  */
 export interface Mixer {
-  /** Reads an instrument's samples ahead of its first render. */
-  loadInstrument(instrument: Instrument): Promise<void>;
   /** Rendered at velocity 127: set the player's volume to `getVelocityGain(velocity)`. */
   renderChordClip(request: ChordClipRequest): Promise<WavClip>;
   renderSong(
@@ -93,9 +90,6 @@ export function createMixer(
   }
 
   return {
-    async loadInstrument(instrument) {
-      await sampleBank.loadSampleSet(instrument);
-    },
     renderChordClip: (request) => mixChordClip(request, createContext()),
     renderSong: (arrangement, range, options) => renderRange(arrangement, range, 'once', options),
     renderLoop: (arrangement, range, options) => renderRange(arrangement, range, 'loop', options),

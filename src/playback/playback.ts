@@ -26,8 +26,6 @@ export interface Playback {
   /** The background releases pads and previews. The transport keeps running. */
   setForeground(isForeground: boolean): void;
   addStateListener(listener: PlaybackStateListener): Unsubscribe;
-  /** Stops everything and frees every player, file and timer. */
-  dispose(): void;
 }
 
 export function createPlayback({ audio, midiOut, onEvent }: PlaybackDependencies): Playback {
@@ -47,7 +45,7 @@ export function createPlayback({ audio, midiOut, onEvent }: PlaybackDependencies
   const transport = createTransport(context);
 
   audio.output.setSessionMode('mixed').catch(context.reportError);
-  const removeNoisyListener = midiOut.addAudioBecomingNoisyListener(stopAllSound);
+  midiOut.addAudioBecomingNoisyListener(stopAllSound);
 
   function stopAllSound(): void {
     pads.stopAll();
@@ -80,13 +78,6 @@ export function createPlayback({ audio, midiOut, onEvent }: PlaybackDependencies
     addStateListener(listener) {
       stateListeners.add(listener);
       return () => stateListeners.delete(listener);
-    },
-
-    dispose() {
-      removeNoisyListener();
-      pads.dispose();
-      audio.auditionPlayer.clear();
-      transport.stop();
     },
   };
 }

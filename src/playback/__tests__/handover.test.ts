@@ -48,6 +48,16 @@ describe('editing during playback', () => {
     expect(audio.getFileCount()).toBe(1);
   });
 
+  it('does not start the new player early when files load slowly', async () => {
+    const { audio, clock, transport } = createPlaybackHarness();
+    audio.device.loadDurationMs = 200;
+    transport.playSong(SONG, 0);
+    transport.updateSong(EDITED_SONG);
+    await clock.advanceTime(3000);
+    const [oldStart, newStart] = audio.getStartedPlayers().map((player) => player.starts[0]);
+    expect(Math.abs(newStart.timeMs - oldStart.timeMs - 2000)).toBeLessThanOrEqual(8);
+  });
+
   it('sends the edited chord with no doubled or dropped pulse', async () => {
     const harness = await startSong();
     harness.transport.updateSong(EDITED_SONG);

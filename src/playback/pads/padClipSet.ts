@@ -12,7 +12,6 @@ export interface PadClipSet {
   getClip(padId: string, pressCount: number): PadClip | undefined;
   /** Creates or releases the paused players. The files stay. */
   setPlayersLoaded(shouldLoadPlayers: boolean): void;
-  discardClips(): void;
 }
 
 export function createPadClipSet({ audio, reportError }: PlaybackContext): PadClipSet {
@@ -74,12 +73,6 @@ export function createPadClipSet({ audio, reportError }: PlaybackContext): PadCl
       arePlayersLoaded = shouldLoadPlayers;
       if (shouldLoadPlayers) restartPreparation();
       else audio.padPlayers.unloadAllClips();
-    },
-
-    discardClips() {
-      clipsByKey.forEach((clip) => clip.discard());
-      clipsByKey.clear();
-      clipsByPadId.clear();
     },
   };
 }

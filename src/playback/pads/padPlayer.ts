@@ -25,7 +25,6 @@ interface PadPlayer extends PadControls {
   setForeground(isForeground: boolean): void;
   applyRouting(): void;
   stopAll(): void;
-  dispose(): void;
 }
 
 export function createPadPlayer(context: PlaybackContext): PadPlayer {
@@ -121,9 +120,5 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
     },
     cancel: (padId) => stopPads([padId]),
     stopAll,
-    dispose() {
-      stopAll();
-      clipSet.discardClips();
-    },
   };
 }

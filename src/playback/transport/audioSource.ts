@@ -25,6 +25,7 @@ export interface SourceContext {
 /** The file and the player of one program. */
 export interface AudioSource {
   program: Program;
+  /** Also waits for buffering, so that a measured start latency never includes load time. */
   seekToTick(songTick: number): Promise<void>;
   play(): void;
   /** Waits for the position to advance, and returns the time at which the seek position sounded. */
@@ -80,10 +81,14 @@ function createAudioSource(context: SourceContext, program: Program, uri: string
   return {
     program,
     async seekToTick(songTick) {
+      if (!program.isAudible) return;
+      await player.waitUntilLoaded();
       const positionMs = (songTick - program.range.startTick) * msPerTick;
-      if (!program.isAudible || positionMs === seekPositionMs) return;
+      if (positionMs === seekPositionMs) return;
       seekPositionMs = positionMs;
       await player.seekTo(positionMs);
+      // On Android a seek resolves before the player has buffered the new position.
+      await player.waitUntilLoaded();
     },
     play() {
       throwIfAborted(signal);

@@ -63,8 +63,9 @@ async function startFirstSource(
   throwIfAborted(signal);
   await source.seekToTick(startSongTick);
 
-  const playTimeMs = clock.getTimeMs();
   source.play();
+  // Read afterwards: on iOS the first `play` also blocks while the audio session activates.
+  const playTimeMs = clock.getTimeMs();
   const startTimeMs = program.isAudible
     ? await source.measureStartTimeMs()
     : clock.getTimeMs() + SILENT_START_LATENCY_MS + Math.max(-getRouting().offsetMs, 0);

@@ -15,6 +15,8 @@ export interface ClipPlayerOptions {
 
 /** One native media player, created paused at position 0. */
 export interface ClipPlayer {
+  /** Resolves when the audio at the current position is buffered. A failed load is an event. */
+  waitUntilLoaded(): Promise<void>;
   play(): void;
   pause(): void;
   seekTo(positionMs: number): Promise<void>;

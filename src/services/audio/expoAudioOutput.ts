@@ -4,6 +4,10 @@ import type { AudioOutput, ClipPlayer, ClipPlayerOptions } from './audioOutput';
 
 const MS_PER_SECOND = 1000;
 
+function isAtEnd({ loop, currentTime, duration }: AudioStatus): boolean {
+  return !loop && currentTime >= duration;
+}
+
 function createClipPlayer(options: ClipPlayerOptions): ClipPlayer {
   const { uri, isLooping, statusIntervalMs, onEvent } = options;
   const player = createAudioPlayer(
@@ -12,12 +16,14 @@ function createClipPlayer(options: ClipPlayerOptions): ClipPlayer {
   );
   if (isLooping) player.loop = true;
   let state: 'paused' | 'starting' | 'playing' = 'paused';
+  const loadCallbacks: (() => void)[] = [];
 
   function handleStatus(status: AudioStatus): void {
     if (status.error) {
       onEvent({ type: 'failed', error: new Error(`Player for ${uri} failed: ${status.error}`) });
       return;
     }
+    if (status.isLoaded) loadCallbacks.splice(0).forEach((callback) => callback());
     if (state === 'paused') return;
 
     if (status.didJustFinish) {
@@ -28,7 +34,8 @@ function createClipPlayer(options: ClipPlayerOptions): ClipPlayer {
       onEvent({ type: 'playing' });
     } else if (state === 'playing' && isPausedNow()) {
       state = 'paused';
-      onEvent({ type: 'interrupted' });
+      // The pause at the end of the file can be reported before `didJustFinish`.
+      onEvent({ type: isAtEnd(status) ? 'finished' : 'interrupted' });
     }
   }
 
@@ -40,6 +47,9 @@ function createClipPlayer(options: ClipPlayerOptions): ClipPlayer {
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
 
   return {
+    async waitUntilLoaded() {
+      if (!player.isLoaded) await new Promise<void>((resolve) => loadCallbacks.push(resolve));
+    },
     play() {
       state = 'starting';
       player.play();

@@ -1,21 +1,19 @@
-import type { Clock } from './clock';
+import type { CancelTimer, Clock } from './clock';
 
-/** Bounds the wait for idle time while animations keep the JavaScript thread busy. */
-const IDLE_TIMEOUT_MS = 16;
+/**
+ * React Native runs timeouts on frames, so one this short ends on the next frame. Its
+ * `requestAnimationFrame` is a zero timeout, which is a busy loop in the background on iOS.
+ */
+const NEXT_FRAME_DELAY_MS = 8;
+
+function startTimer(callback: () => void, delayMs: number): CancelTimer {
+  const timeoutId = setTimeout(callback, delayMs);
+  return () => clearTimeout(timeoutId);
+}
 
 export const systemClock: Clock = {
   getTimeMs: () => performance.now(),
-
-  setTimeout(callback, delayMs) {
-    const timeoutId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timeoutId);
-  },
-
-  requestFrame(callback) {
-    const frameId = requestAnimationFrame(callback);
-    return () => cancelAnimationFrame(frameId);
-  },
-
-  yieldToUi: () =>
-    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
+  setTimeout: startTimer,
+  requestFrame: (callback) => startTimer(callback, NEXT_FRAME_DELAY_MS),
+  yieldToUi: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
 };

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import { setImmediate } from 'node:timers/promises';
 
 import { expoAudioOutput } from '../expoAudioOutput';
 
@@ -8,6 +9,7 @@ function createPlayer() {
   const nativePlayer = {
     paused: true,
     isBuffering: false,
+    isLoaded: false,
     addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
     play: jest.fn(),
     pause: jest.fn(),
@@ -37,7 +39,8 @@ function createPlayingPlayer() {
 
 describe('expoAudioOutput', () => {
   it.each([
-    [{ playing: false }, 'interrupted'],
+    [{ playing: false, currentTime: 3, duration: 8 }, 'interrupted'],
+    [{ playing: false, currentTime: 8, duration: 8 }, 'finished'],
     [{ playing: false, didJustFinish: true }, 'finished'],
     [{ playing: false, error: 'Source error' }, 'failed'],
   ])('reports the status %j as %s', (status, expectedType) => {
@@ -69,6 +72,18 @@ describe('expoAudioOutput', () => {
       expect(eventTypes).toEqual(['playing']);
     },
   );
+
+  it('resolves waitUntilLoaded on the first loaded status', async () => {
+    const { player, emitStatus } = createPlayer();
+    const onLoaded = jest.fn();
+    void player.waitUntilLoaded().then(onLoaded);
+    emitStatus({ isLoaded: false });
+    await setImmediate();
+    expect(onLoaded).not.toHaveBeenCalled();
+    emitStatus({ isLoaded: true });
+    await setImmediate();
+    expect(onLoaded).toHaveBeenCalled();
+  });
 
   it('seeks in seconds with zero tolerance', async () => {
     const { player, nativePlayer } = createPlayer();
