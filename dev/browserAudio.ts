@@ -36,8 +36,8 @@ const browserClock: Clock = {
  * the rejection would open the development error overlay.
  */
 function ignoreInterruptedPlay(): void {
-  const { play } = HTMLAudioElement.prototype;
-  HTMLAudioElement.prototype.play = function playUntilInterrupted() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function playUntilInterrupted() {
     return play.call(this).catch((error: unknown) => {
       if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
     });

@@ -96,6 +96,7 @@ describe('playback', () => {
       expect(store.getState().status).toBe('stopped');
       expect(midiOut.getSoundingNotes()).toEqual([]);
 
+      transport.stop();
       pads.configure(buildPadConfiguration({ pads: [] }));
       expect(audio.getLivePlayers()).toEqual([]);
       expect([audio.getFileCount(), clock.countPendingTasks()]).toEqual([0, 0]);
