@@ -49,9 +49,10 @@ function describeUnknownChord(sortedNotes: readonly number[]): NoteAnalysis {
 }
 
 /** Describes `sortedNotes` as a voicing of a chord that the caller already knows. */
-export function describeChord({ root, type }: Chord, sortedNotes: readonly number[]): NoteAnalysis {
+export function describeChord(chord: Chord, sortedNotes: readonly number[]): NoteAnalysis {
+  const { root, type } = chord;
   return {
-    name: formatChordName(root, type.suffix, sortedNotes[0]),
+    name: formatChordName(chord, sortedNotes[0]),
     root,
     quality: type.quality,
     complexity: type.complexity,
@@ -75,7 +76,7 @@ export function spellNotes(sortedNotes: readonly number[]): ReadonlyMap<number, 
   return new Map(
     sortedNotes.map((note) => [
       note,
-      chord ? `${spellChordTone(chord.root, note)}${getOctave(note)}` : getNoteName(note),
+      chord ? `${spellChordTone(chord, note)}${getOctave(note)}` : getNoteName(note),
     ]),
   );
 }

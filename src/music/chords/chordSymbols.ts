@@ -35,6 +35,7 @@ const SYMBOLS_BY_ALIAS: Record<string, string> = {
   eleventh: '11',
   thirteenth: '13',
   chord: '',
+  chords: '',
   th: '',
   min: 'm',
   mi: 'm',

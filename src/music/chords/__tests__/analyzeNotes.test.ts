@@ -30,6 +30,14 @@ describe('analyzeNotes', () => {
   });
 
   it.each([
+    ['F/G', [55, 65, 69, 72]],
+    ['G/C', [48, 67, 71, 74]],
+    ['Am/B', [59, 69, 72, 76]],
+  ])('names %s as a triad over its added note, which is not free', (name, notes) => {
+    expect(analyzeNotes(notes)).toMatchObject({ name, freeTier: false });
+  });
+
+  it.each([
     ['C6', [60, 64, 67, 69]],
     ['Am7', [57, 60, 64, 67]],
     ['Csus2', [60, 62, 67]],
@@ -117,6 +125,9 @@ describe('spellNotes', () => {
   it.each([
     ['E4 G♯4 B4', [64, 68, 71]],
     ['F4 A♭4 C5', [65, 68, 72]],
+    ['C4 E4 G4 B4 F♯5', [60, 64, 67, 71, 78]],
+    ['C4 E4 G4 B♭4 D♯5', [60, 64, 67, 70, 75]],
+    ['C4 E♭4 G♭4', [60, 63, 66]],
     ['C4 C♯4 D4', [60, 61, 62]],
     ['', []],
   ])('spells "%s"', (expectedNames, notes) => {
