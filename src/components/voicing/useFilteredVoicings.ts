@@ -5,7 +5,8 @@ import { isVoicingLocked } from '../../entitlement/locks';
 import { useServices } from '../../hooks/useServices';
 import { useIsPro, useVoicings } from '../../hooks/useStores';
 import { createKeyFitPredicate } from '../../music/keyDetection';
-import { filterVoicings, prepareVoicingSearch } from '../../music/search/voicingSearch';
+import { prepareSearchEntries } from '../../music/search/searchIndex';
+import { filterVoicings } from '../../music/search/voicingSearch';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import type { Voicing } from '../../types/voicing';
 
@@ -25,7 +26,7 @@ function useSearchableVoicings(): readonly Voicing[] {
   );
 
   useEffect(() => {
-    void clock.yieldToUi().then(() => prepareVoicingSearch(voicings));
+    void prepareSearchEntries(voicings, clock.yieldToUi);
   }, [clock, voicings]);
 
   return voicings;

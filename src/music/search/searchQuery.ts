@@ -1,3 +1,4 @@
+import { listMoodWords } from './moodSynonyms';
 import { SPACINGS } from '../chords/analyzeNotes';
 import {
   type ChordSymbol,
@@ -11,6 +12,7 @@ import { CHORD_MOODS } from '../chords/chordTypes';
 /** Every reading of a query. "da" can be the start of "Dadd9", of "Dark" or of "Dawn chorus". */
 export interface SearchQuery {
   text: string;
+  /** Omits the final word of "sad chords". */
   words: string[];
   /** The words that begin a mood or a spacing: "dreamy" in "dreamy c". */
   tagWords: string[];
@@ -20,7 +22,7 @@ export interface SearchQuery {
   suffix: string | null;
 }
 
-const TAGS = [...CHORD_MOODS, ...SPACINGS].map((tag) => tag.toLowerCase());
+const TAGS = [...CHORD_MOODS.flatMap(listMoodWords), ...SPACINGS];
 const MIN_TAG_WORD_LENGTH = 2;
 
 /** The final f is a note in "f", "dreamy f" and "d over f", but an unfinished word in "b f". */
@@ -41,5 +43,6 @@ export function parseSearchQuery(text: string): SearchQuery {
   const chordText = completedWords.filter((word) => !tagWords.includes(word)).join(' ');
   const symbol = parseChordSymbol(chordText);
   const suffix = isCompleteSymbol(symbol) ? null : normalizeSuffix(chordText) || null;
-  return { text, words: text.split(' '), tagWords, symbol, suffix };
+  const words = text.replace(/ chords?$/, '').split(' ');
+  return { text, words, tagWords, symbol, suffix };
 }

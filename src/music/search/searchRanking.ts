@@ -37,11 +37,11 @@ function rankBySuffix({ suffix, bass }: ChordSymbol, querySuffix: string | null)
 }
 
 function matchesTag(entry: SearchEntry, word: string): boolean {
-  return entry.mood.startsWith(word) || entry.spacing.startsWith(word);
+  return entry.tagText.includes(` ${word}`);
 }
 
 function matchesWord(entry: SearchEntry, word: string): boolean {
-  const isFreeText = entry.symbol === null;
+  const { isFreeText } = entry;
   // A lone "b" is a note or an initial: it matches neither "Bright" nor the flat in "Verse A♭".
   const isNoteLetter = word.length === 1 && word >= 'a' && word <= 'g';
   if (isNoteLetter) return isFreeText && ` ${entry.name}`.includes(` ${word}`);

@@ -26,11 +26,6 @@ function createFieldPredicate(filter: VoicingFilter): (voicing: Voicing) => bool
     !(isCustomOnly && voicing.isFactory);
 }
 
-/** Parses the names while the list is idle, which the first keystroke would otherwise do. */
-export function prepareVoicingSearch(voicings: readonly Voicing[]): void {
-  getSearchEntries(voicings);
-}
-
 /** Lists the best matches of `query` first. Equal matches keep their order in `voicings`. */
 export function filterVoicings(voicings: readonly Voicing[], filter: VoicingFilter): Voicing[] {
   const matchesFields = createFieldPredicate(filter);

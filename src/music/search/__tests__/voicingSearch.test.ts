@@ -121,6 +121,23 @@ describe('filterVoicings text queries', () => {
     expect(listDistinctNames({ query })).toEqual([expectedName]);
   });
 
+  it.each([
+    ['happy', 'C'],
+    ['scary', 'Cdim'],
+    ['jazzy d', 'Dm9'],
+  ])('matches the mood synonym in "%s" to %s first', (query, expectedName) => {
+    expect(listDistinctNames({ query })[0]).toBe(expectedName);
+  });
+
+  it.each(['sad', 'minor'])('ignores "chords" after "%s"', (query) => {
+    expect(listDistinctNames({ query: `${query} chords` })).toEqual(listDistinctNames({ query }));
+  });
+
+  it('finds a custom voicing with a free-text name by its detected symbol', () => {
+    const voicing = createCustomVoicing([57, 60, 64, 67], 'Rain', new Date(0));
+    expect(filterVoicings([voicing], { query: 'Am7' })).toEqual([voicing]);
+  });
+
   it('finds a custom voicing by any name', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 20 }), (name) => {
