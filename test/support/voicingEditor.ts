@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp, openTab, pressButton, pressControl } from './app';
+import { launchApp, openTab, pressButton, pressControl, runAndSettle } from './app';
 import { createDataStores } from '../../src/store/dataStores';
 
 export async function launchBuilder(options = {}) {
@@ -26,8 +26,12 @@ export async function launchCustomVoicingEditor(voicing, options = {}) {
   return services;
 }
 
+/** Also reaches the keys outside the viewport, to which a user would scroll first. */
 export async function pressKeys(...noteNames) {
-  for (const noteName of noteNames) await pressControl('checkbox', noteName);
+  for (const noteName of noteNames) {
+    const key = screen.getByLabelText(noteName, { includeHiddenElements: true });
+    await runAndSettle(() => fireEvent.press(key));
+  }
 }
 
 export function getActiveKeyNames() {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -22,7 +22,7 @@ interface MiniKeyboardProps {
   /** Must start and end on white keys. Defaults to C3-B5, extended by octaves to hold `notes`. */
   range?: IntegerRange;
   /** Sets the width and height. */
-  className?: string;
+  className: string;
 }
 
 function getEnclosingRange(notes: readonly number[]): IntegerRange {
@@ -54,14 +54,15 @@ export function MiniKeyboard({
   notes,
   color,
   range = getEnclosingRange(notes),
-  className = 'h-6 w-[84px] tablet:h-7 tablet:w-[105px]',
+  className,
 }: MiniKeyboardProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { graphicColor } = useChordTint(color);
-  const keyPaths = buildKeyPaths(listIntegers(range));
+  const { min, max } = range;
+  const keyPaths = useMemo(() => buildKeyPaths(listIntegers({ min, max })), [min, max]);
   const activePaths = buildKeyPaths(notes);
-  const left = getKeyBounds(range.min).left;
-  const width = getKeyBounds(range.max).left + 1 - left;
+  const left = getKeyBounds(min).left;
+  const width = getKeyBounds(max).left + 1 - left;
 
   return (
     <View aria-hidden pointerEvents="none" className={className}>

@@ -13,6 +13,7 @@ import { getKeyBounds } from '../../../components/voicing/keyGeometry';
 import { createCustomVoicing } from '../../../music/customVoicings';
 
 const EIGHT_NOTES = [48, 52, 55, 60, 64, 67, 72, 76];
+const NOTE_NAME_PATTERN = /^[A-G][♯♭]?-?\d$/;
 
 function launchWithNotes(notes) {
   return launchCustomVoicingEditor(createCustomVoicing(notes, 'Dawn', new Date(0)));
@@ -26,7 +27,15 @@ describe('piano keys', () => {
   it('cover notes 0-127', async () => {
     await launchBuilder();
 
-    expect(screen.getAllByRole('checkbox')).toHaveLength(128);
+    expect(
+      screen.getAllByLabelText(NOTE_NAME_PATTERN, { includeHiddenElements: true }),
+    ).toHaveLength(128);
+  });
+
+  it('are hidden from a screen reader outside the visible octave', async () => {
+    await launchBuilder();
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(13);
   });
 
   it('update the detected name and mood', async () => {
@@ -82,6 +91,12 @@ describe('piano scrolling', () => {
     await pressKeys('C7');
 
     expect(scrollTo).not.toHaveBeenCalled();
+  });
+
+  it('reports the visible keys as the value of the overview', async () => {
+    await launchWithNotes([24, 28, 31, 36]);
+
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'C1 to C2' });
   });
 
   it('advances one viewport for the increment accessibility action', async () => {

@@ -1,16 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { PIANO_KEY_COLORS } from './pianoKeyColors';
 import { formatKeyboardPercent } from './pianoViewport';
 import { Touchable } from '../../../components/Touchable';
 import { getKeyBounds } from '../../../components/voicing/keyGeometry';
 import { getNoteName, getPitchClass, isBlackKey } from '../../../music/notes';
 
-/** A piano has the same colours in every theme. */
 const KEY_STYLES = {
-  white: { color: '#e9e9ec', className: 'h-full rounded-b-lg border-x', labelSize: 12 },
+  white: {
+    color: PIANO_KEY_COLORS.white,
+    className: 'h-full rounded-b-lg border-x',
+    labelSize: 12,
+  },
   black: {
-    color: '#18181b',
+    color: PIANO_KEY_COLORS.black,
     className: 'z-10 h-[60%] rounded-b-md border-2 border-t-0',
     labelSize: 9,
   },
@@ -21,6 +25,8 @@ interface PianoKeyProps {
   /** Both are given when the key is in the chord. */
   activeName?: string;
   activeColor?: string;
+  /** A screen reader skips a key outside the viewport, unless it is in the chord. */
+  isVisible: boolean;
   onPress: (note: number) => void;
 }
 
@@ -28,15 +34,19 @@ export const PianoKey = memo(function PianoKey({
   note,
   activeName,
   activeColor,
+  isVisible,
   onPress,
 }: PianoKeyProps): ReactElement {
   const { color, className, labelSize } = KEY_STYLES[isBlackKey(note) ? 'black' : 'white'];
   const { left, width } = getKeyBounds(note);
   const isActive = activeName !== undefined;
+  const isAccessible = isVisible || isActive;
   const noteName = activeName ?? getNoteName(note);
 
   return (
     <Touchable
+      accessible={isAccessible}
+      aria-hidden={!isAccessible}
       role="checkbox"
       aria-checked={isActive}
       accessibilityLabel={noteName}
@@ -54,8 +64,8 @@ export const PianoKey = memo(function PianoKey({
           allowFontScaling={false}
           adjustsFontSizeToFit
           numberOfLines={1}
-          className="font-bold text-black"
-          style={{ fontSize: labelSize }}
+          className="font-bold"
+          style={{ fontSize: labelSize, color: PIANO_KEY_COLORS.label }}
         >
           {noteName}
         </Text>

@@ -5,7 +5,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { formatKeyboardPercent, getCenteredOffset, WHITE_KEY_COUNT } from './pianoViewport';
 import { MiniKeyboard } from '../../../components/voicing/MiniKeyboard';
-import { MIDI_NOTE_RANGE } from '../../../types/limits';
+import { getNoteName } from '../../../music/notes';
+import { type IntegerRange, MIDI_NOTE_RANGE } from '../../../types/limits';
 
 /** A drag that moves less than this sideways is left to the vertical scroll view. */
 const DRAG_THRESHOLD_PT = 4;
@@ -16,6 +17,7 @@ interface PianoOverviewProps {
   /** Of both the overview and the piano's viewport. */
   widthPt: number;
   visibleKeyCount: number;
+  visibleNoteRange: IntegerRange;
   scrollOffsetPt: SharedValue<number>;
   onScrollToKey: (keyOffset: number, isAnimated: boolean) => void;
 }
@@ -26,6 +28,7 @@ export function PianoOverview({
   color,
   widthPt,
   visibleKeyCount,
+  visibleNoteRange,
   scrollOffsetPt,
   onScrollToKey,
 }: PianoOverviewProps): ReactElement {
@@ -61,6 +64,7 @@ export function PianoOverview({
         collapsable={false}
         role="slider"
         aria-label="Keyboard position"
+        aria-valuetext={`${getNoteName(visibleNoteRange.min)} to ${getNoteName(visibleNoteRange.max)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           moveFrame(nativeEvent.actionName === 'increment' ? 1 : -1)

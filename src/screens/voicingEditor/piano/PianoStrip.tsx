@@ -1,20 +1,32 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { PianoKey } from './PianoKey';
 import { PianoOverview } from './PianoOverview';
-import { getOffsetForChange, getVisibleKeyCount, WHITE_KEY_COUNT } from './pianoViewport';
+import {
+  getOffsetForChange,
+  getVisibleKeyCount,
+  getVisibleNoteRange,
+  WHITE_KEY_COUNT,
+} from './pianoViewport';
 import { spellNotes } from '../../../music/chords/analyzeNotes';
 import type { NoteChange } from '../../../music/voicingDraft';
 import { MIDI_NOTE_RANGE } from '../../../types/limits';
-import { listIntegers } from '../../../utils/numbers';
+import { isIntegerInRange, listIntegers } from '../../../utils/numbers';
 
-const ALL_NOTES = listIntegers(MIDI_NOTE_RANGE);
 const WINDOW_HEIGHT_FRACTION = 0.2;
 
 interface PianoStripProps {
@@ -34,16 +46,24 @@ export function PianoStrip({
   const windowSize = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<Animated.ScrollView>(null);
-  const scrollOffsetPt = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => {
-    scrollOffsetPt.set(event.contentOffset.x);
-  });
   const [widthPt, setWidthPt] = useState(windowSize.width);
 
   const visibleKeyCount = getVisibleKeyCount(widthPt);
   const keyWidthPt = widthPt / visibleKeyCount;
   const keyHeightPt = Math.round(windowSize.height * WINDOW_HEIGHT_FRACTION);
   const namesByNote = spellNotes(notes);
+
+  const scrollOffsetPt = useSharedValue(0);
+  const [firstKeyIndex, setFirstKeyIndex] = useState(() =>
+    getOffsetForChange(scrollTarget, visibleKeyCount),
+  );
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffsetPt.set(contentOffset.x);
+    scheduleOnRN(setFirstKeyIndex, Math.round(contentOffset.x / keyWidthPt));
+  });
+  const visibleNoteRange = getVisibleNoteRange(firstKeyIndex, visibleKeyCount);
+  // The first render mounts only the visible keys, so that the others do not delay the screen.
+  const mountedNoteRange = useDeferredValue(MIDI_NOTE_RANGE, visibleNoteRange);
 
   const scrollToKey = useCallback(
     (keyOffset: number, isAnimated: boolean) =>
@@ -60,13 +80,19 @@ export function PianoStrip({
     scrollToKey(getOffsetForChange({ previousNotes: [], notes }, visibleKeyCount), false);
   }
 
+  /** A hidden tablet pane has a width of 0. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) setWidthPt(layout.width);
+  }
+
   return (
-    <View onLayout={({ nativeEvent }) => setWidthPt(nativeEvent.layout.width)}>
+    <View onLayout={handleLayout}>
       <PianoOverview
         notes={notes}
         color={color}
         widthPt={widthPt}
         visibleKeyCount={visibleKeyCount}
+        visibleNoteRange={visibleNoteRange}
         scrollOffsetPt={scrollOffsetPt}
         onScrollToKey={scrollToKey}
       />
@@ -81,12 +107,13 @@ export function PianoStrip({
           onContentSizeChange={handleContentSizeChange}
         >
           <View style={{ width: WHITE_KEY_COUNT * keyWidthPt, height: keyHeightPt }}>
-            {ALL_NOTES.map((note) => (
+            {listIntegers(mountedNoteRange).map((note) => (
               <PianoKey
                 key={note}
                 note={note}
                 activeName={namesByNote.get(note)}
                 activeColor={namesByNote.has(note) ? color : undefined}
+                isVisible={isIntegerInRange(note, visibleNoteRange)}
                 onPress={onPressKey}
               />
             ))}

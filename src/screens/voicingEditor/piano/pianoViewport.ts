@@ -1,12 +1,13 @@
 import { getKeyBounds } from '../../../components/voicing/keyGeometry';
-import { MIDDLE_C } from '../../../music/notes';
+import { isBlackKey, MIDDLE_C } from '../../../music/notes';
 import type { NoteChange } from '../../../music/voicingDraft';
-import { MIDI_NOTE_RANGE } from '../../../types/limits';
-import { clampToRange } from '../../../utils/numbers';
+import { type IntegerRange, MIDI_NOTE_RANGE } from '../../../types/limits';
+import { clampToRange, listIntegers } from '../../../utils/numbers';
 
 // Offsets and counts in this file are in white keys, from the left edge of note 0.
 
-export const WHITE_KEY_COUNT = getKeyBounds(MIDI_NOTE_RANGE.max).left + 1;
+const WHITE_NOTES = listIntegers(MIDI_NOTE_RANGE).filter((note) => !isBlackKey(note));
+export const WHITE_KEY_COUNT = WHITE_NOTES.length;
 
 const PREFERRED_KEY_WIDTH_PT = 45;
 /** An octave with both of its ends. */
@@ -16,14 +17,19 @@ export function getVisibleKeyCount(viewportWidthPt: number): number {
   return Math.max(MIN_VISIBLE_KEY_COUNT, Math.floor(viewportWidthPt / PREFERRED_KEY_WIDTH_PT));
 }
 
+/** `offset` must be an integer. One that lies outside the keyboard counts as its nearest end. */
+export function getVisibleNoteRange(offset: number, visibleKeyCount: number): IntegerRange {
+  const firstIndex = clampOffset(offset, visibleKeyCount);
+  return { min: WHITE_NOTES[firstIndex], max: WHITE_NOTES[firstIndex + visibleKeyCount - 1] };
+}
+
 export function formatKeyboardPercent(keyCount: number): `${number}%` {
   return `${(100 * keyCount) / WHITE_KEY_COUNT}%`;
 }
 
 /** Returns the offset of the viewport around `center`, kept within the keyboard. */
 export function getCenteredOffset(center: number, visibleKeyCount: number): number {
-  const offsetRange = { min: 0, max: WHITE_KEY_COUNT - visibleKeyCount };
-  return clampToRange(center - visibleKeyCount / 2, offsetRange);
+  return clampOffset(center - visibleKeyCount / 2, visibleKeyCount);
 }
 
 /** Returns the offset that shows the most notes, including one that the change added, if any. */
@@ -42,6 +48,10 @@ export function getOffsetForChange(
   const left = getLeftEdge(Math.min(...visibleNotes));
   const right = getRightEdge(Math.max(...visibleNotes));
   return Math.round(getCenteredOffset((left + right) / 2, visibleKeyCount));
+}
+
+function clampOffset(offset: number, visibleKeyCount: number): number {
+  return clampToRange(offset, { min: 0, max: WHITE_KEY_COUNT - visibleKeyCount });
 }
 
 // A black key needs both of its white neighbours in view.

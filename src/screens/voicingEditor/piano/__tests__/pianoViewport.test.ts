@@ -1,19 +1,13 @@
-import { getKeyBounds } from '../../../../components/voicing/keyGeometry';
 import { getNoteName } from '../../../../music/notes';
-import { MIDI_NOTE_RANGE } from '../../../../types/limits';
-import { listIntegers } from '../../../../utils/numbers';
-import { getOffsetForChange, getVisibleKeyCount } from '../pianoViewport';
+import { getOffsetForChange, getVisibleKeyCount, getVisibleNoteRange } from '../pianoViewport';
 
 const VISIBLE_KEY_COUNT = 8;
 
 /** Returns the lowest and highest fully visible keys: "C4-C5". */
 function getVisibleRange(notes, previousNotes = []) {
   const offset = getOffsetForChange({ previousNotes, notes }, VISIBLE_KEY_COUNT);
-  const visibleNotes = listIntegers(MIDI_NOTE_RANGE).filter((note) => {
-    const { left, width } = getKeyBounds(note);
-    return left >= offset && left + width <= offset + VISIBLE_KEY_COUNT;
-  });
-  return `${getNoteName(visibleNotes[0])}-${getNoteName(visibleNotes.at(-1))}`;
+  const { min, max } = getVisibleNoteRange(offset, VISIBLE_KEY_COUNT);
+  return `${getNoteName(min)}-${getNoteName(max)}`;
 }
 
 describe('getOffsetForChange', () => {
