@@ -7,6 +7,7 @@ import { VoicingCatalog } from './chordFactory/VoicingCatalog';
 import { DiscardChangesDialog } from './voicingEditor/DiscardChangesDialog';
 import { VoicingEditor } from './voicingEditor/VoicingEditor';
 import { Screen } from '../components/Screen';
+import { KeyboardAvoidingPane } from '../components/voicing/KeyboardAvoidingPane';
 import { useIsTablet } from '../hooks/useIsTablet';
 import type { Voicing } from '../types/voicing';
 
@@ -29,11 +30,13 @@ export function ChordFactoryScreen(): ReactElement {
   return (
     <Screen>
       <View className="flex-1 flex-row">
-        <View className="flex-1 tablet:max-w-[480px]">
-          <VoicingCatalog
-            selectedVoicingId={isTablet ? editorPane.session.voicingId : undefined}
-            onOpenEditor={isTablet ? editorPane.openVoicing : openEditorRoute}
-          />
+        <View className="flex-1 tablet:max-w-[420px]">
+          <KeyboardAvoidingPane>
+            <VoicingCatalog
+              selectedVoicingId={isTablet ? editorPane.session.voicingId : undefined}
+              onOpenEditor={isTablet ? editorPane.openVoicing : openEditorRoute}
+            />
+          </KeyboardAvoidingPane>
         </View>
         {isEditorMounted && (
           <View className={`border-l border-border ${isTablet ? 'flex-1' : 'hidden'}`}>

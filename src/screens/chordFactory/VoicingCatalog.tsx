@@ -1,5 +1,5 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { AddVoicingSheet } from './AddVoicingSheet';
 import { CustomVoicingsHeader } from './CustomVoicingsHeader';
@@ -8,7 +8,8 @@ import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/TabHeader';
 import { VoicingList } from '../../components/voicing/VoicingList';
 import { EMPTY_FILTER, type VoicingListFilter } from '../../components/voicing/voicingListFilter';
-import { useSettings, useVoicings } from '../../hooks/useStores';
+import { playVoicing } from '../../components/voicing/voicingPreview';
+import { useSettings, useStores, useVoicings } from '../../hooks/useStores';
 import type { TabParamList } from '../../types/routes';
 import type { Voicing } from '../../types/voicing';
 import { formatCount } from '../../utils/text';
@@ -36,11 +37,19 @@ export function VoicingCatalog({
   selectedVoicingId,
   onOpenEditor,
 }: VoicingCatalogProps): ReactElement {
+  const { previews } = useStores().playback;
   const voicingCount = useVoicings((state) => state.voicings.length);
   const instrument = useSettings((state) => state.jamInstrument);
   const [filter, setFilter] = useRouteFilter();
   const [sheetVoicing, setSheetVoicing] = useState<Voicing | null>(null);
 
+  const openVoicing = useCallback(
+    (voicing: Voicing) => {
+      playVoicing(previews, voicing, instrument);
+      onOpenEditor(voicing);
+    },
+    [previews, instrument, onOpenEditor],
+  );
   const closeSheet = (): void => setSheetVoicing(null);
   const openBuilder = (): void => onOpenEditor();
 
@@ -55,14 +64,14 @@ export function VoicingCatalog({
         instrument={instrument}
         selectedVoicingId={selectedVoicingId}
         header={filter.isCustomOnly ? <CustomVoicingsHeader /> : null}
-        onSelect={onOpenEditor}
+        onSelect={openVoicing}
         onAdd={setSheetVoicing}
         onOpenMenu={setSheetVoicing}
         onBuild={openBuilder}
       />
       {sheetVoicing?.isFactory && <AddVoicingSheet voicing={sheetVoicing} onClose={closeSheet} />}
       {sheetVoicing && !sheetVoicing.isFactory && (
-        <CustomVoicingSheet voicing={sheetVoicing} onEdit={onOpenEditor} onClose={closeSheet} />
+        <CustomVoicingSheet voicing={sheetVoicing} onEdit={openVoicing} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { playVoicing } from '../../components/voicing/voicingPreview';
-import { useSettings, useStores, useVoicings } from '../../hooks/useStores';
+import { useVoicings } from '../../hooks/useStores';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import type { Voicing } from '../../types/voicing';
 
@@ -29,8 +28,6 @@ interface EditorPane {
 
 /** The state of the voicing editor beside the list on a tablet. */
 export function useEditorPane(): EditorPane {
-  const { playback } = useStores();
-  const instrument = useSettings((state) => state.jamInstrument);
   const voicingsById = useVoicings((state) => state.voicingsById);
   const [session, setSession] = useState<EditorSession>({ key: 0, voicingId: DEFAULT_VOICING_ID });
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
@@ -39,14 +36,10 @@ export function useEditorPane(): EditorPane {
   const isVoicingDeleted = session.voicingId !== undefined && !voicingsById.has(session.voicingId);
   if (isVoicingDeleted) setSession({ key: session.key + 1, voicingId: DEFAULT_VOICING_ID });
 
-  const startSession = useCallback(
-    (voicing?: Voicing) => {
-      setPendingRequest(null);
-      setSession(({ key }) => ({ key: key + 1, voicingId: voicing?.id }));
-      if (voicing) playVoicing(playback.previews, voicing, instrument);
-    },
-    [playback, instrument],
-  );
+  const startSession = useCallback((voicing?: Voicing) => {
+    setPendingRequest(null);
+    setSession(({ key }) => ({ key: key + 1, voicingId: voicing?.id }));
+  }, []);
 
   const openVoicing = useCallback(
     (voicing?: Voicing) => {

@@ -3,13 +3,13 @@ import { ScrollView, View } from 'react-native';
 
 import { DraftSummary } from './DraftSummary';
 import { EditorFooter } from './EditorFooter';
-import { EditorFrame } from './EditorFrame';
 import { EditorHeader } from './EditorHeader';
 import { NoteChips } from './NoteChips';
 import { NoteEditButtons } from './NoteEditButtons';
 import { PianoStrip } from './piano/PianoStrip';
 import { useVoicingDraft } from './useVoicingDraft';
 import { TextField } from '../../components/TextField';
+import { KeyboardAvoidingPane } from '../../components/voicing/KeyboardAvoidingPane';
 import { analyzeDraft, getDraftName, isDraftUnsaved } from '../../music/voicingDraft';
 import { getChordColor } from '../../theme/chordColors';
 import { MAX_VOICING_NAME_LENGTH } from '../../types/limits';
@@ -61,7 +61,7 @@ export function VoicingEditor({
   }
 
   return (
-    <EditorFrame>
+    <KeyboardAvoidingPane>
       <EditorHeader
         source={source}
         hasBackButton={hasBackButton}
@@ -105,6 +105,6 @@ export function VoicingEditor({
         onInvalidName={scrollToName}
         onSaved={handleSaved}
       />
-    </EditorFrame>
+    </KeyboardAvoidingPane>
   );
 }

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
-import { enterText, pressButton, pressControl, TABLET_WINDOW } from '../../../../test/support/app';
+import {
+  enterText,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  runAndSettle,
+  TABLET_WINDOW,
+} from '../../../../test/support/app';
 import { getListedVoicingNames, launchChordFactory } from '../../../../test/support/chordFactory';
 import { buildCustomVoicing } from '../../../../test/support/dataStores';
 import { buyPlan } from '../../../../test/support/paywall';
@@ -98,6 +105,15 @@ describe('rows', () => {
     expect(getActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
   });
 
+  it('plays the voicing that it opens', async () => {
+    const { audio } = await launchChordFactory();
+    const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+    await pressButton('Cm, Sad · close');
+
+    const [chord] = auditionChord.mock.calls[0];
+    expect(chord.notes.map(({ note }) => note)).toEqual([60, 63, 67]);
+  });
+
   it('continues to add a locked voicing after a purchase', async () => {
     await launchChordFactory();
     await pressButton('Add Cmaj7, open, locked');
@@ -121,6 +137,14 @@ describe('on a tablet', () => {
     await pressButton('Invert up');
     await pressButton('Cm, Sad · close');
     await pressButton('Keep editing');
+
+    expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
+  });
+
+  it('keeps an unsaved draft while split view narrows the window', async () => {
+    await pressButton('Invert up');
+    await runAndSettle(() => Dimensions.set({ window: PHONE_WINDOW }));
+    await runAndSettle(() => Dimensions.set({ window: TABLET_WINDOW }));
 
     expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
   });

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Limits the editor's width and ends it above the keyboard. Must start at the top safe area edge. */
-export function EditorFrame({ children }: { children: ReactNode }): ReactElement {
+/** A column of limited width that ends above the keyboard. Must start at the top safe area edge. */
+export function KeyboardAvoidingPane({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
