@@ -38,7 +38,7 @@ export function readBackup(bytes: Uint8Array): UserData {
   if (bytes.length === 0) {
     throw new ImportError('emptyFile', 'Backup byte count is 0');
   }
-  const json = parseBackupJson(decodeText(bytes));
+  const json = parseBackupJson(bytes);
   assertSupportedHeader(json);
   try {
     const userData = parseUserData(json);
@@ -49,7 +49,10 @@ export function readBackup(bytes: Uint8Array): UserData {
   }
 }
 
-function parseBackupJson(text: string): unknown {
+function parseBackupJson(bytes: Uint8Array): unknown {
+  const text = decodeText(bytes);
+  if (text === null) throw new ImportError('notBackupFile', 'Content is not a JSON object');
+
   const json = parseJson(text);
   if (json === undefined) {
     const reason = text.includes(BACKUP_FORMAT) ? 'damagedBackup' : 'notBackupFile';

@@ -14,7 +14,17 @@ import {
 import { readVariableLength } from './variableLength';
 import { ImportError } from '../importError';
 
-/** Reads the sysex, real-time or meta event at `offset` into `events`. Returns its end offset. */
+/** By status: time code, song position, song select and tune request. */
+const SYSTEM_COMMON_BYTE_COUNTS: Partial<Record<number, number>> = {
+  0xf1: 2,
+  0xf2: 3,
+  0xf3: 2,
+  0xf6: 1,
+};
+
+const textDecoder = new TextDecoder();
+
+/** Reads the system message or meta event at `offset` into `events`. Returns its end offset. */
 export function readSystemEvent(
   bytes: Uint8Array,
   offset: number,
@@ -22,12 +32,10 @@ export function readSystemEvent(
   events: MidiEvent[],
 ): number {
   const status = bytes[offset];
-  if (status === SYSEX || status === SYSEX_ESCAPE)
+  if (status === SYSEX || status === SYSEX_ESCAPE) {
     return readEventData(bytes, offset + 1).endOffset;
-  if (status < FIRST_REAL_TIME_STATUS) {
-    throw new ImportError('damagedMidi', `status ${status} at track offset ${offset} is invalid`);
   }
-  if (status !== META) return offset + 1;
+  if (status !== META) return skipSystemMessage(status, offset);
 
   const metaType = bytes[offset + 1];
   const { data, endOffset } = readEventData(bytes, offset + 2);
@@ -35,6 +43,15 @@ export function readSystemEvent(
   if (event) events.push(event);
   // Some writers pad the chunk after End of Track.
   return metaType === META_END_OF_TRACK ? Math.max(endOffset, bytes.length) : endOffset;
+}
+
+/** A recorder can leave these messages in a file. Returns the end offset. */
+function skipSystemMessage(status: number, offset: number): number {
+  const byteCount = status >= FIRST_REAL_TIME_STATUS ? 1 : SYSTEM_COMMON_BYTE_COUNTS[status];
+  if (byteCount === undefined) {
+    throw new ImportError('damagedMidi', `status ${status} at track offset ${offset} is invalid`);
+  }
+  return offset + byteCount;
 }
 
 /** Returns null for an unused type and for an impossible tempo or time signature. */
@@ -48,7 +65,7 @@ function decodeMetaEvent(metaType: number, data: Uint8Array, tick: number): Midi
   }
   if (metaType === META_TRACK_NAME || metaType === META_MARKER) {
     const type = metaType === META_MARKER ? 'marker' : 'trackName';
-    return { type, tick, text: new TextDecoder().decode(data) };
+    return { type, tick, text: textDecoder.decode(data) };
   }
   return null;
 }

@@ -12,21 +12,25 @@ export interface SongTiming extends Meter {
   tempo: number;
 }
 
+interface TimeSignature {
+  numerator: number;
+  denominator: number;
+}
+
 /** Converts the first tempo and time signature in `events` to the nearest that a song supports. */
 export function adaptSongTiming(events: readonly MidiEvent[]): {
   timing: SongTiming;
   adjustments: ImportAdjustment[];
 } {
   const tempos = listTempos(events);
-  const signatures = events.filter((event) => event.type === 'timeSignature');
+  const signatures = removePickupSignature(
+    events.filter((event) => event.type === 'timeSignature'),
+  );
   const [microsecondsPerQuarter = DEFAULT_MICROSECONDS_PER_QUARTER] = tempos;
 
-  let meter =
-    signatures.length > 0
-      ? convertMeter(signatures[0].numerator, signatures[0].denominator)
-      : DEFAULT_METER;
+  let meter = signatures.length > 0 ? convertMeter(signatures[0]) : DEFAULT_METER;
   if (meter.timeSigDen === 8 && getBeatTempo(microsecondsPerQuarter, meter) > TEMPO_RANGE.max) {
-    meter = convertMeter(meter.timeSigNum / 2, 4);
+    meter = convertMeter({ numerator: meter.timeSigNum / 2, denominator: 4 });
   }
   const sourceTempo = getBeatTempo(microsecondsPerQuarter, meter);
   const tempo = clampToRange(sourceTempo, TEMPO_RANGE);
@@ -43,10 +47,26 @@ export function adaptSongTiming(events: readonly MidiEvent[]): {
   };
 }
 
+/** A first bar under two beats long, which no song can have, is a pickup into the next meter. */
+function removePickupSignature(signatures: readonly TimeSignature[]): TimeSignature[] {
+  const fullBarIndex = signatures.findIndex(
+    (signature) => countBarBeats(signature) >= TIME_SIG_NUM_RANGE.min,
+  );
+  return signatures.slice(Math.max(0, fullBarIndex));
+}
+
+function getBeatDenominator({ denominator }: TimeSignature): Meter['timeSigDen'] {
+  return denominator >= 8 ? 8 : 4;
+}
+
+function countBarBeats(signature: TimeSignature): number {
+  return (signature.numerator * getBeatDenominator(signature)) / signature.denominator;
+}
+
 /** Returns the longest supported bar that keeps the source's bar lines, or else 4/4. */
-function convertMeter(numerator: number, denominator: number): Meter {
-  const timeSigDen = denominator >= 8 ? 8 : 4;
-  let beatCount = (numerator * timeSigDen) / denominator;
+function convertMeter(signature: TimeSignature): Meter {
+  const timeSigDen = getBeatDenominator(signature);
+  let beatCount = countBarBeats(signature);
   // Bars are joined until they hold whole beats: two bars of 7/16 are one of 7/8.
   while (!Number.isInteger(beatCount)) beatCount *= 2;
 

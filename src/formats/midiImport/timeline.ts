@@ -9,7 +9,7 @@ import type { MidiEvent, MidiFile, MidiNote, MidiTrack } from '../midi/midiFile'
 export interface Timeline {
   /** The notes of each track that has any, ascending by `startTick`. Never empty. */
   noteTracks: MidiNote[][];
-  /** The events of all tracks, ascending by `tick`. */
+  /** The events of all tracks other than text, ascending by `tick`. */
   events: MidiEvent[];
   tempoMap: TempoMap;
   timing: SongTiming;
@@ -34,7 +34,7 @@ export function createTimeline({ format, division, tracks }: MidiFile): Timeline
   }
 
   const events = alignedTracks
-    .flatMap((track) => track.events)
+    .flatMap((track) => track.events.filter((event) => !('text' in event)))
     .sort((first, second) => first.tick - second.tick);
   const { timing, adjustments } = adaptSongTiming(events);
   const ticksPerQuarter = getTicksPerQuarter(division, events);

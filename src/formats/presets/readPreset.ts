@@ -60,9 +60,9 @@ export function getChordKey({ name, notes }: ImportedChord): string {
 function readEntries(bytes: Uint8Array): PresetEntry[] {
   if (bytes.length === 0) throw new ImportError('emptyFile', 'Byte count is 0');
 
-  const text = decodeText(bytes).trimStart();
-  if (text.startsWith('<')) return readXmlPreset(text);
-  if (text.startsWith('{')) return readMpcPreset(text);
+  const text = decodeText(bytes)?.trimStart();
+  if (text?.startsWith('<')) return readXmlPreset(text);
+  if (text?.startsWith('{')) return readMpcPreset(text);
   throw new ImportError('unknownFormat', 'Content is not MIDI, XML or a JSON object');
 }
 

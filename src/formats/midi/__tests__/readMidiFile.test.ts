@@ -41,6 +41,7 @@ describe('readMidiFile', () => {
     ['running status across a meta event', '00 90 3c 64  00 ff 01 01 41  60 3c 00'],
     ['running status across a sysex event', '00 90 3c 64  00 f0 02 7e f7  60 3c 00'],
     ['a real-time byte', '00 90 3c 64  00 f8  60 3c 00'],
+    ['system common messages', '00 90 3c 64  00 f1 01  00 f2 01 02  00 f6  60 3c 00'],
     ['channel pressure and pitch bend', '00 d0 40  00 e0 00 40  00 90 3c 64  60 3c 00'],
     ['a four-byte delta time', '00 90 3c 64  80 80 80 60 3c 00'],
     ['no note-off', '00 90 3c 64  60 ff 2f 00'],

@@ -56,6 +56,15 @@ describe('adaptSongTiming', () => {
     expect(adjustments).toEqual([{ type: 'tempoClamped', sourceTempo, tempo }]);
   });
 
+  it.each([
+    ['1/4', '3/4'],
+    ['1/8', '6/8'],
+    ['3/16', '4/4'],
+  ])('skips a pickup bar of %s before %s', (pickupMeter, meter) => {
+    const { timing } = adaptSongTiming([buildMeterEvent(pickupMeter), buildMeterEvent(meter, 480)]);
+    expect(formatMeter(timing)).toBe(meter);
+  });
+
   it('keeps the first tempo and meter and counts only real changes', () => {
     const events = [
       buildTempoEvent(100),

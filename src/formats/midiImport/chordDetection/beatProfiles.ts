@@ -1,4 +1,4 @@
-import type { BeatGrid } from './beatGrid';
+import { type BeatGrid, getBeatPosition } from './beatGrid';
 import type { HarmonyPart } from './harmonyParts';
 import { SEMITONES_PER_OCTAVE } from '../../../music/notes';
 import type { IntegerRange } from '../../../types/limits';
@@ -27,21 +27,23 @@ interface PianoRoll {
 }
 
 export function createBeatProfiles(parts: readonly HarmonyPart[], grid: BeatGrid): BeatProfile[] {
-  const stepCount = grid.beatCount * STEPS_PER_BEAT;
+  const stepCount = grid.beatTicks.length * STEPS_PER_BEAT;
   const pianoRoll = {
     weights: new Float32Array(stepCount * SEMITONES_PER_OCTAVE),
     lowestNotes: new Uint8Array(stepCount).fill(NO_BASS_NOTE),
   };
   for (const part of parts) addPart(pianoRoll, part, grid);
-  return listIndexes(grid.beatCount).map((beatIndex) => createBeatProfile(pianoRoll, beatIndex));
+  return listIndexes(grid.beatTicks.length).map((beatIndex) =>
+    createBeatProfile(pianoRoll, beatIndex),
+  );
 }
 
 function addPart({ weights, lowestNotes }: PianoRoll, part: HarmonyPart, grid: BeatGrid): void {
   const ticksPerStep = grid.ticksPerBeat / STEPS_PER_BEAT;
   for (const { note, startTick, durationTicks } of part.notes) {
-    const offsetTicks = startTick - grid.startTick;
-    const startStep = Math.max(0, Math.round(offsetTicks / ticksPerStep));
-    const stepCount = Math.round((offsetTicks + durationTicks) / ticksPerStep) - startStep;
+    const stepPosition = getBeatPosition(grid, startTick) * STEPS_PER_BEAT;
+    const startStep = Math.max(0, Math.round(stepPosition));
+    const stepCount = Math.round(stepPosition + durationTicks / ticksPerStep) - startStep;
     const endStep = Math.min(
       startStep + clampToRange(stepCount, NOTE_STEPS_RANGE),
       lowestNotes.length,

@@ -2,7 +2,7 @@ import { DEFAULT_CARD_SETTINGS } from '../../../music/song/songRecords';
 import { MAX_CARD_COUNT } from '../../../types/limits';
 import { listIndexes } from '../../../utils/numbers';
 import type { MidiNote } from '../../midi/midiFile';
-import { getMeanVelocity } from '../noteStatistics';
+import { getEndTick, getMeanVelocity, getStartTick } from '../noteStatistics';
 import { type ChordSequence, countCards, createCardLimitError } from '../songCandidate';
 import type { Timeline } from '../timeline';
 import { type BeatGrid, createBeatGrid, getBeatIndex } from './beatGrid';
@@ -10,37 +10,40 @@ import { createBeatProfiles } from './beatProfiles';
 import type { PathSegment } from './findBestPath';
 import { listHarmonyParts } from './harmonyParts';
 import { segmentChords } from './segmentChords';
+import { listTonalTracks } from './tonalNotes';
 import { TRIAD_TEMPLATES, voiceTriad } from './triads';
 
 /** Finds the harmony across all tracks. Throws ImportError when no song could be this long. */
 export function detectChords(timeline: Timeline): ChordSequence {
-  const notes = timeline.noteTracks.flat();
-  const grid = createBeatGrid(notes, timeline.ticksPerBeat);
+  const noteTracks = listTonalTracks(timeline);
+  const notes = noteTracks.flat();
+  const durationTicks = getEndTick(notes) - getStartTick(notes);
   // Checked first, because the analysis allocates memory for every beat.
-  const minCardCount = countCards({ beats: grid.beatCount });
+  const minCardCount = countCards({ beats: durationTicks / timeline.ticksPerBeat });
   if (minCardCount > MAX_CARD_COUNT) throw createCardLimitError(minCardCount);
 
-  const profiles = createBeatProfiles(listHarmonyParts(timeline), grid);
+  const grid = createBeatGrid(notes, timeline.ticksPerBeat);
+  const profiles = createBeatProfiles(listHarmonyParts({ ...timeline, noteTracks }), grid);
   const segments = segmentChords(profiles, timeline.timing);
   const notesByBeat = groupNotesByBeat(notes, grid);
   const leadInBeats = countLeadInBeats(segments, grid, timeline.timing.timeSigNum);
 
   const spans = segments.map(({ stateIndex, startIndex, endIndex }) => {
-    const startBeat = startIndex === 0 ? -leadInBeats : startIndex;
+    const addedBeats = startIndex === 0 ? leadInBeats : 0;
     const startedNotes = notesByBeat.slice(startIndex, endIndex).flat();
     return {
       notes: voiceTriad(TRIAD_TEMPLATES[stateIndex], profiles.slice(startIndex, endIndex)),
-      beats: endIndex - startBeat,
+      beats: endIndex - startIndex + addedBeats,
       velocity:
         startedNotes.length > 0 ? getMeanVelocity(startedNotes) : DEFAULT_CARD_SETTINGS.velocity,
-      sourceTick: Math.max(0, grid.startTick + startBeat * grid.ticksPerBeat),
+      sourceTick: Math.max(0, grid.beatTicks[startIndex] - addedBeats * grid.ticksPerBeat),
     };
   });
   return { spans, adjustments: [] };
 }
 
 function groupNotesByBeat(notes: readonly MidiNote[], grid: BeatGrid): MidiNote[][] {
-  const notesByBeat = listIndexes(grid.beatCount).map((): MidiNote[] => []);
+  const notesByBeat = grid.beatTicks.map((): MidiNote[] => []);
   for (const note of notes) notesByBeat[getBeatIndex(grid, note.startTick)].push(note);
   return notesByBeat;
 }
@@ -54,7 +57,7 @@ function countLeadInBeats(
   grid: BeatGrid,
   beatsPerBar: number,
 ): number {
-  const silentBeatCount = Math.max(0, Math.round(grid.startTick / grid.ticksPerBeat));
+  const silentBeatCount = Math.max(0, Math.round(grid.beatTicks[0] / grid.ticksPerBeat));
   const alignedBeatCounts = listIndexes(Math.min(beatsPerBar, silentBeatCount + 1)).map(
     (leadInBeats) =>
       segments

@@ -11,7 +11,7 @@ export function describeAdjustment(adjustment: ImportAdjustment): string {
     case 'tempoDefaulted':
       return `Set the tempo to ${adjustment.tempo} BPM, as the file has none.`;
     case 'tempoClamped':
-      return `Changed the tempo from ${adjustment.sourceTempo} to ${adjustment.tempo} BPM.`;
+      return `Changed the tempo from ${adjustment.sourceTempo} to ${adjustment.tempo} BPM, the nearest that a song can have.`;
     case 'meterDefaulted':
       return `Set the time signature to ${adjustment.meter}, as the file has none.`;
     case 'meterConverted':

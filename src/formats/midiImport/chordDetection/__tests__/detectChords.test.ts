@@ -38,6 +38,28 @@ function detectChart(...tracks: MidiTrack[]): string {
 }
 
 describe('detectChords', () => {
+  it('follows a take whose beats shift halfway through', () => {
+    const chords = [...POP_PROGRESSION, ...POP_PROGRESSION];
+    const notes = [...buildProgression(chords, 4, 0.25), ...buildProgression(chords, 4, 32.625)];
+    expect(detectCards(buildTrack(notes)).at(-1)?.sourceTick).toBe(60.625 * 480);
+  });
+
+  it('ignores a keyswitch below the piano range', () => {
+    const keyswitch = buildTrack(buildChord([9], 0, 4));
+    expect(detectChart(buildTrack(buildChord(C_MAJOR, 0, 4)), keyswitch)).toBe('C:4');
+  });
+
+  it('ignores a taiko drum outside channel 10', () => {
+    const taiko = buildTrack(buildChord([33], 0, 4, { channel: 2 }), [
+      { type: 'programChange', tick: 0, channel: 2, program: 116 },
+    ]);
+    expect(detectChart(buildTrack(buildChord(C_MAJOR, 0, 4)), taiko)).toBe('C:4');
+  });
+
+  it('uses notes below the piano range when the file has no others', () => {
+    expect(detectChart(buildTrack(buildChord([12, 16, 19], 0, 4)))).toBe('C:4');
+  });
+
   it('finds the chords of an arpeggio', () => {
     const notes = POP_PROGRESSION.flatMap((chord) => [...chord, ...chord]);
     expect(detectChart(buildTrack(buildMelody(notes, 0.5)))).toBe('C:4 G:4 Am:4 F:4');
