@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileService, SharedFile } from './files';
 import { StorageError } from '../../database/storageError';
@@ -55,17 +56,18 @@ export const expoFileService: FileService = {
   },
 
   async pickFile(assertByteCount) {
+    // Android would copy a file of any size on its main thread, and can read the original instead.
+    const isCopy = Platform.OS === 'ios';
     // Chord presets have no registered MIME type, so the format is detected from the bytes.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
     if (result.canceled) return null;
     const [{ name, uri }] = result.assets;
-    const cachedCopy = new File(uri);
+    const file = new File(uri);
     try {
-      // An Android document provider can omit the asset's `size`.
-      assertByteCount(cachedCopy.size);
-      return { name, bytes: await cachedCopy.bytes() };
+      assertByteCount(file.size);
+      return { name, bytes: await file.bytes() };
     } finally {
-      cachedCopy.delete();
+      if (isCopy) file.delete();
     }
   },
 };

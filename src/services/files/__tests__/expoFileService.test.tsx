@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { MS_PER_HOUR } from '../../../utils/time';
 import { expoFileService } from '../expoFileService';
@@ -37,7 +38,7 @@ function listExportedFiles() {
   return directories.flatMap(({ uri }) => new Directory(uri).list());
 }
 
-/** Returns the copy that the picker leaves in the cache. */
+/** Returns the file whose URI the picker reports. */
 function mockPickedDocument(bytes) {
   const file = new File(Paths.cache, 'DocumentPicker', 'copy.mid');
   file.create({ intermediates: true });
@@ -130,17 +131,25 @@ describe('pickFile', () => {
     expect(await expoFileService.pickFile(jest.fn())).toEqual({ name: 'F# 100%.mid', bytes });
   });
 
-  it('deletes the cached copy after reading it', async () => {
-    const cachedCopy = mockPickedDocument(Uint8Array.of(1));
+  it('requests a copy only on iOS', async () => {
+    mockPickedDocument(Uint8Array.of(1));
     await expoFileService.pickFile(jest.fn());
-    expect(cachedCopy.exists).toBe(false);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({
+      type: '*/*',
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
   });
 
-  it('deletes a refused copy without reading it', async () => {
-    const cachedCopy = mockPickedDocument(Uint8Array.of(1, 2, 3));
+  it("deletes the iOS copy and never the user's Android document", async () => {
+    const file = mockPickedDocument(Uint8Array.of(1));
+    await expoFileService.pickFile(jest.fn());
+    expect(file.exists).toBe(Platform.OS === 'android');
+  });
+
+  it('does not read a refused file', async () => {
+    mockPickedDocument(Uint8Array.of(1, 2, 3));
     const readBytes = jest.spyOn(File.prototype, 'bytes');
     await expect(expoFileService.pickFile(refuseByteCount)).rejects.toThrow('byteCount 3');
     expect(readBytes).not.toHaveBeenCalled();
-    expect(cachedCopy.exists).toBe(false);
   });
 });
