@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createBrowserAudioServices } from './browserAudio';
+import { openBrowserDatabase } from './browserDatabase';
 import { browserFileService } from './browserFiles';
 import { createBrowserMidiOut } from './browserMidiOut';
 import type { Billing } from '../src/services/billing/billing';
-import { openExpoDatabase } from '../src/services/expoDatabase';
 import { createExpoDevice } from '../src/services/expoDevice';
 import type { Services } from '../src/services/services';
 
@@ -13,7 +13,7 @@ export function createBrowserServices(billing: Billing): Services {
     audio: createBrowserAudioServices(),
     midiOut: createBrowserMidiOut(),
     billing,
-    openSqlDatabase: openExpoDatabase,
+    openSqlDatabase: openBrowserDatabase,
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
     files: browserFileService,

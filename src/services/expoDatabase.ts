@@ -4,6 +4,13 @@ import type { SqlDatabase } from '../database/sqlDatabase';
 
 const DATABASE_FILE_NAME = 'chordlark.db';
 
+let connectionPromise: Promise<SqlDatabase> | null = null;
+
+/** Every call resolves with the same connection. The call after a failure tries again. */
 export function openExpoDatabase(): Promise<SqlDatabase> {
-  return openDatabaseAsync(DATABASE_FILE_NAME);
+  connectionPromise ??= openDatabaseAsync(DATABASE_FILE_NAME).catch((error: unknown) => {
+    connectionPromise = null;
+    throw error;
+  });
+  return connectionPromise;
 }

@@ -8,6 +8,12 @@ import { openDataStoresWith } from '../../../test/support/dataStores';
 import { openDatabase } from '../openDatabase';
 
 describe('openDatabase', () => {
+  it('migrates once when two calls overlap', async () => {
+    const sqlite = new FakeSqlite();
+    await Promise.all([openDatabase(sqlite.open), openDatabase(sqlite.open)]);
+    expect(sqlite.statements.filter(({ sql }) => sql.includes('CREATE TABLE'))).toHaveLength(1);
+  });
+
   it('rejects a newer schema after reading only its version', async () => {
     const sqlite = new FakeSqlite();
     await sqlite.execAsync('PRAGMA user_version = 99');
