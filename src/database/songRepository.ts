@@ -23,6 +23,21 @@ export function selectSongSummaries(connection: SqlDatabase): Promise<SongSummar
   );
 }
 
+/** The voicing of each of a song's first `maxCardCount` cards that are not rests. */
+export async function selectOpeningVoicingIds(
+  connection: SqlDatabase,
+  songId: string,
+  maxCardCount: number,
+): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ voicingId: string }>(
+    `SELECT voicingId FROM sections JOIN chordCards ON chordCards.sectionId = sections.id
+     WHERE songId = ? AND voicingId IS NOT NULL
+     ORDER BY sections."order", chordCards."order" LIMIT ?`,
+    [songId, maxCardCount],
+  );
+  return rows.map((row) => row.voicingId);
+}
+
 /** Rejects when no song has `songId`. */
 export async function selectSong(connection: SqlDatabase, songId: string): Promise<StoredSong> {
   const songRows = await connection.getAllAsync<SongRow>('SELECT * FROM songs WHERE id = ?', [

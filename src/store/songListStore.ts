@@ -2,7 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SongEdit, SongEditor } from './songEditorStore';
 import { appendCustomVoicings, type VoicingStore } from './voicingStore';
-import { deleteSongRows, insertSongs, updateSong } from '../database/songRepository';
+import {
+  deleteSongRows,
+  insertSongs,
+  selectOpeningVoicingIds,
+  updateSong,
+} from '../database/songRepository';
 import { insertCustomVoicings } from '../database/voicingRepository';
 import { renameSong } from '../music/song/songEdits';
 import { createSong, duplicateSong } from '../music/song/songRecords';
@@ -11,6 +16,9 @@ import type { Voicing } from '../types/voicing';
 import { assertStorableSong } from './data/assertStorableSong';
 import type { DataContext } from './data/dataContext';
 import { loadDraft } from './data/songDrafts';
+import { listVoicingIds } from './data/voicingUsage';
+
+const OPENING_CARD_COUNT = 16;
 
 /** An action that fails rejects and leaves the state unchanged. */
 export interface SongListState {
@@ -18,6 +26,8 @@ export interface SongListState {
   summaries: readonly SongSummary[];
   /** Includes the song's unsaved edits. */
   loadSong(songId: string): Promise<Song>;
+  /** The voicings of the song's first few cards, with its unsaved edits. */
+  loadOpeningVoicingIds(songId: string): Promise<string[]>;
   createSong(name: string): Promise<Song>;
   /** Stores a complete song and the custom voicings that it introduces in one transaction. */
   addSong(song: Song, newVoicings?: readonly Voicing[]): Promise<Song>;
@@ -41,6 +51,7 @@ export function createSongListStore(
   const store = createStore<SongListState>()(() => ({
     summaries: sortSummaries(summaries),
     loadSong,
+    loadOpeningVoicingIds,
     addSong,
     editSong,
     deleteSong,
@@ -66,6 +77,15 @@ export function createSongListStore(
   async function loadSong(songId: string): Promise<Song> {
     const draft = await database.runQuery((connection) => loadDraft(context, connection, songId));
     return draft.song;
+  }
+
+  function loadOpeningVoicingIds(songId: string): Promise<string[]> {
+    return database.runQuery(async (connection) => {
+      const draft = context.draftsBySongId.get(songId);
+      return draft
+        ? listVoicingIds(draft.song).slice(0, OPENING_CARD_COUNT)
+        : selectOpeningVoicingIds(connection, songId, OPENING_CARD_COUNT);
+    });
   }
 
   async function addSong(song: Song, newVoicings: readonly Voicing[] = []): Promise<Song> {

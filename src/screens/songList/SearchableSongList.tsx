@@ -7,13 +7,11 @@ import { SongRow, type SongRowActions } from './SongRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSongList } from '../../hooks/useStores';
 import { searchSongs } from '../../music/search/songSearch';
 import type { SongSummary } from '../../types/song';
 
-/** With the 4 pt margin of each row, this gives the 16 pt screen margin. */
-const LIST_CONTENT_STYLE = { paddingHorizontal: 12, paddingBottom: 12 };
+const LIST_CONTENT_STYLE = { paddingBottom: 12 };
 /** FlashList would otherwise scroll to hide a row that is added or moved to the top. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -27,7 +25,6 @@ export function SearchableSongList({
   ...rowActions
 }: SearchableSongListProps): ReactElement {
   const summaries = useSongList((state) => state.summaries);
-  const columnCount = useIsTablet() ? 2 : 1;
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchSongs(summaries, query), [summaries, query]);
   const listRef = useRef<FlashListRef<SongSummary>>(null);
@@ -59,7 +56,6 @@ export function SearchableSongList({
         <FlashList
           ref={listRef}
           data={matches}
-          numColumns={columnCount}
           keyExtractor={(summary) => summary.id}
           renderItem={({ item }) => <SongRow summary={item} {...rowActions} />}
           contentContainerStyle={LIST_CONTENT_STYLE}

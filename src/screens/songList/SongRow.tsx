@@ -1,16 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { describeSongSummary } from './describeSongSummary';
+import { OpeningChords } from './OpeningChords';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import type { SongSummary } from '../../types/song';
-
-/** Fits a two-line name. FlashList's grid overlaps its rows when cells of unequal height move. */
-const TABLET_ROW_HEIGHT = 104;
 
 export interface SongRowActions {
   onOpenSong: (songId: string) => void;
@@ -26,8 +22,6 @@ export const SongRow = memo(function SongRow({
   onOpenSong,
   onOpenMenu,
 }: SongRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const minHeight = useIsTablet() ? TABLET_ROW_HEIGHT * fontScale : undefined;
   const description = describeSongSummary(summary);
 
   function handlePress(): void {
@@ -36,20 +30,14 @@ export const SongRow = memo(function SongRow({
   }
 
   return (
-    <View
-      className="m-1 flex-row items-center rounded-card border border-border bg-surface pr-1.5"
-      style={{ minHeight }}
-    >
+    <View className="mx-4 my-1 rounded-card border border-border bg-surface tablet:my-1.5">
       <Touchable
         accessibilityLabel={summary.name}
         accessibilityHint={description}
         onPress={handlePress}
-        className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3 tablet:gap-4 tablet:py-4 tablet:pl-4"
+        className="gap-2.5 p-3 tablet:flex-row tablet:items-center tablet:gap-5 tablet:py-5 tablet:pl-5 tablet:pr-[72px]"
       >
-        <View className="h-11 w-11 items-center justify-center rounded-control border border-border bg-control tablet:h-14 tablet:w-14">
-          <Icon name="music" size={22} tone="secondary" />
-        </View>
-        <View className="flex-1 gap-0.5">
+        <View className="gap-0.5 pr-10 tablet:flex-1 tablet:pr-0">
           <AppText variant="item" numberOfLines={2}>
             {summary.name}
           </AppText>
@@ -57,13 +45,16 @@ export const SongRow = memo(function SongRow({
             {description}
           </AppText>
         </View>
+        <OpeningChords summary={summary} />
       </Touchable>
-      <IconButton
-        icon="dots-horizontal"
-        variant="plain"
-        accessibilityLabel={`Options for ${summary.name}`}
-        onPress={() => onOpenMenu(summary)}
-      />
+      <View className="absolute right-1.5 top-1.5 tablet:bottom-1.5 tablet:justify-center">
+        <IconButton
+          icon="dots-horizontal"
+          variant="plain"
+          accessibilityLabel={`Options for ${summary.name}`}
+          onPress={() => onOpenMenu(summary)}
+        />
+      </View>
     </View>
   );
 });

@@ -59,6 +59,6 @@ export function collectDraftVoicingIds(context: DataContext): Set<string> {
   return new Set(listUnsavedDrafts(context).flatMap((draft) => listVoicingIds(draft.song)));
 }
 
-function listVoicingIds(song: Song): string[] {
+export function listVoicingIds(song: Song): string[] {
   return song.sections.flatMap((section) => section.cards.flatMap((card) => card.voicingId ?? []));
 }

@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  enterText,
-  openTab,
-  pressButton,
-  restartApp,
-  runAndSettle,
-} from '../../../../test/support/app';
-import { buildSection, buildSong } from '../../../../test/support/songBuilders';
+import { enterText, pressButton, restartApp, runAndSettle } from '../../../../test/support/app';
+import { buildCard, buildSection, buildSong } from '../../../../test/support/songBuilders';
 import { chooseSongAction, launchSongList, listSongNames } from '../../../../test/support/songList';
 import { listIndexes } from '../../../utils/numbers';
 
@@ -48,11 +42,16 @@ describe('song list', () => {
     expect(listSongNames().length).toBeLessThan(30);
   });
 
-  it('reads no cards', async () => {
+  it("shows each of a song's opening chords once", async () => {
+    const cards = [buildCard({ voicingId: null }), buildCard(), buildCard()];
+    await launchSongList({ songs: [buildSong({ sections: [buildSection({ cards })] })] });
+    expect(screen.getAllByText('C', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('reads no cards at launch', async () => {
     const services = await launchSongList({ songs: SONGS });
     services.sqlite.clearStatements();
     await restartApp(services);
-    await openTab('Song');
     expect(services.sqlite.statements.filter(({ sql }) => sql.includes('chordCards'))).toEqual([]);
   });
 });
