@@ -155,7 +155,7 @@ export function createMidiOutputStore({
   function sendTestNote(outputId: string): void {
     const output = findOutput(outputId);
     if (!output) return;
-    const destination = { outputId, channel: output.channel, isLive: true };
+    const destination = { outputId, channel: output.channel };
     midiOut.noteOn(destination, TEST_NOTE, TEST_NOTE_VELOCITY);
     midiOut.noteOff(destination, TEST_NOTE, performance.now() + TEST_NOTE_DURATION_MS);
   }

@@ -33,8 +33,8 @@ async function launchMidiConnections(options) {
   return services;
 }
 
-async function selectChannel(channel) {
-  await pressButton('Channel 1 for Computer');
+async function selectChannel(channel, outputName = 'Computer') {
+  await pressButton(`Channel 1 for ${outputName}`);
   await pressControl('radio', `Channel ${channel}`);
   await pressButton('Close');
 }
@@ -123,15 +123,15 @@ describe('outputs', () => {
     const services = await launchMidiConnections({ ports });
     await pressControl('switch', 'Computer');
     await pressControl('switch', 'Chordlark');
-    await selectChannel(5);
-    await pressControl('switch', 'Clock out to Computer');
+    await selectChannel(5, 'Chordlark');
+    await pressControl('switch', 'Clock out to Chordlark');
 
     await restartApp(services, { midiOut: createMidiOut({ ports }) });
     await openMidiConnections();
 
     expect(getSwitch('Computer')).not.toBeChecked();
-    expect(screen.getByRole('button', { name: 'Channel 5 for Computer' })).toBeOnTheScreen();
-    expect(getSwitch('Clock out to Computer')).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Channel 5 for Chordlark' })).toBeOnTheScreen();
+    expect(getSwitch('Clock out to Chordlark')).toBeChecked();
   });
 
   it('closes the channel sheet when its output is lost', async () => {
@@ -202,7 +202,7 @@ describe('sound and timing', () => {
 
   it('ends a sounding note and sends All Notes Off on "Stop all notes"', async () => {
     const { midiOut } = await launchMidiConnections({ ports: [USB_PORT] });
-    await pressButton('Send a test note to Stage Piano');
+    await pressButton('Send a test note to Computer');
 
     await pressButton('Stop all notes');
 
