@@ -55,6 +55,14 @@ export function removeCardsWithMissingVoicings(song: Song, voicingsById: Voicing
   return filterCards(song, ({ voicingId }) => voicingId === null || voicingsById.has(voicingId));
 }
 
+/** Unchanged records keep their identity. */
+export function mapSongCards(song: Song, transform: (card: ChordCard) => ChordCard): Song {
+  const sections = mapItems(song.sections, (section) =>
+    mergeChanges(section, { cards: mapItems(section.cards, transform) }),
+  );
+  return mergeChanges(song, { sections });
+}
+
 function filterCards(song: Song, predicate: (card: ChordCard) => boolean): Song {
   const sections = mapItems(song.sections, (section) =>
     mergeChanges(section, { cards: filterItems(section.cards, predicate) }),

@@ -55,11 +55,3 @@ export function optimizeVoiceLeading(song: Song, voicingsById: VoicingsById): So
   const bestPath = findMinBy(paths, (path) => path.totalMovement);
   return replaceSongVoicings(song, listPathVoicingIds(bestPath));
 }
-
-/** `optimizedSong` must have the same sections and cards as `song`, in the same order. */
-export function countRevoicedCards(song: Song, optimizedSong: Song): number {
-  const originalCards = song.sections.flatMap(({ cards }) => cards);
-  return optimizedSong.sections
-    .flatMap(({ cards }) => cards)
-    .filter((card, cardIndex) => card.voicingId !== originalCards[cardIndex].voicingId).length;
-}

@@ -15,6 +15,10 @@ export function getCardVoicing(card: ChordCard, voicingsById: VoicingsById): Voi
   return voicing;
 }
 
+export function listSongCards({ sections }: Pick<Song, 'sections'>): ChordCard[] {
+  return sections.flatMap(({ cards }) => cards);
+}
+
 export function getSectionIndex(song: Song, sectionId: string): number {
   const sectionIndex = song.sections.findIndex((section) => section.id === sectionId);
   if (sectionIndex < 0) throw new RangeError(`Unknown sectionId "${sectionId}" in song ${song.id}`);

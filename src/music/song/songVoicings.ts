@@ -1,7 +1,8 @@
-import { getCardVoicing, getSectionIndex } from './songQueries';
-import type { ChordCard, Song } from '../../types/song';
+import { mapSongCards } from './cardEdits';
+import { getCardVoicing, getSectionIndex, listSongCards } from './songQueries';
+import type { Song } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
-import { mapItems, mergeChanges } from '../../utils/immutable';
+import { mergeChanges } from '../../utils/immutable';
 
 export interface CardPosition {
   sectionId: string;
@@ -11,8 +12,7 @@ export interface CardPosition {
 
 /** Returns one voicing per card in playing order, skipping rests. */
 export function listSongVoicings(song: Song, voicingsById: VoicingsById): Voicing[] {
-  return song.sections
-    .flatMap(({ cards }) => cards)
+  return listSongCards(song)
     .map((card) => getCardVoicing(card, voicingsById))
     .filter((voicing) => voicing !== null);
 }
@@ -30,10 +30,7 @@ export function countChordsBefore(song: Song, { sectionId, cardIndex }: CardPosi
 /** `voicingIds` is parallel to `listSongVoicings`. Unchanged records keep their identity. */
 export function replaceSongVoicings(song: Song, voicingIds: readonly string[]): Song {
   let voicingIndex = 0;
-  const replaceVoicing = (card: ChordCard): ChordCard =>
-    card.voicingId === null ? card : mergeChanges(card, { voicingId: voicingIds[voicingIndex++] });
-  const sections = mapItems(song.sections, (section) =>
-    mergeChanges(section, { cards: mapItems(section.cards, replaceVoicing) }),
+  return mapSongCards(song, (card) =>
+    card.voicingId === null ? card : mergeChanges(card, { voicingId: voicingIds[voicingIndex++] }),
   );
-  return mergeChanges(song, { sections });
 }

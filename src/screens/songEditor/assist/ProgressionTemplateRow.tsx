@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChordSequence } from './ChordSequence';
-import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { PlayButton } from '../../../components/PlayButton';
+import { ChordTemplateRow } from '../../../components/voicing/ChordTemplateRow';
 import { isVoicingLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useIsPro } from '../../../hooks/useStores';
 import { arrangeSequencePreview } from '../../../music/arrangement/previews';
 import type { ChordTemplate } from '../../../music/chordTemplates';
-import { getChordColor } from '../../../theme/chordColors';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 
 interface ProgressionTemplateRowProps {
@@ -22,7 +19,7 @@ export function ProgressionTemplateRow({
   template,
   onAdd,
 }: ProgressionTemplateRowProps): ReactElement {
-  const { id, name, description, voicings } = template;
+  const { id, name, voicings } = template;
   const { isPreviewPlaying, togglePreview } = useSongPreview(`progressionTemplate:${id}`);
   const runWhenUnlocked = useProGate();
   const isLocked = isVoicingLocked(template, useIsPro());
@@ -33,29 +30,19 @@ export function ProgressionTemplateRow({
   };
 
   return (
-    <View className="mx-4 mb-2 gap-2.5 rounded-card border border-border p-2.5 tablet:p-4">
-      <View className="flex-row items-center gap-3">
-        <PlayButton
-          accessibilityLabel={`${isPreviewPlaying ? 'Stop' : 'Play'} ${name}`}
-          icon={isPreviewPlaying ? 'stop' : 'play'}
-          color={getChordColor(voicings[0].root)}
-          isFilled={isPreviewPlaying}
-          onPress={() => togglePreview(arrangeTemplate)}
-        />
-        <View className="flex-1">
-          <AppText variant="item">{name}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {description}
-          </AppText>
-        </View>
+    <View className="px-4 pb-2">
+      <ChordTemplateRow
+        template={template}
+        isPlaying={isPreviewPlaying}
+        onTogglePreview={() => togglePreview(arrangeTemplate)}
+      >
         <IconButton
           icon="plus"
           accessibilityLabel={`Add ${name}`}
           isLocked={isLocked}
           onPress={() => runWhenUnlocked('voicing', isLocked, () => onAdd(template))}
         />
-      </View>
-      <ChordSequence voicings={voicings} />
+      </ChordTemplateRow>
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function SectionSuggestions({ section }: { section: Section }): ReactElem
   if (!song?.sections.some(({ id }) => id === section.id)) return null;
 
   return (
-    <View className="gap-3">
+    <View className="gap-3 tablet:gap-5">
       {section.cards.length === 0 && (
         <RowGroup>
           <ActionRow

@@ -40,20 +40,20 @@ export function SemitoneStepper({
           <AppText tone="secondary">{formatKeyChange(originalKey, semitones)}</AppText>
         )}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Lower"
           icon="arrow-down"
           isDisabled={semitones <= range.min}
           onPress={() => onChange(semitones - 1)}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
         <Button
           label="Higher"
           icon="arrow-up"
           isDisabled={semitones >= range.max}
           onPress={() => onChange(semitones + 1)}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
       </View>
     </View>

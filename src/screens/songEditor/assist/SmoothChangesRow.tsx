@@ -5,28 +5,38 @@ import { isFeatureLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro, useSongEditor, useStores } from '../../../hooks/useStores';
-import { countRevoicedCards, optimizeVoiceLeading } from '../../../music/song/optimizeVoiceLeading';
+import { optimizeVoiceLeading } from '../../../music/song/optimizeVoiceLeading';
 import { hasChords } from '../../../music/song/songQueries';
+import {
+  diffCardVoicings,
+  revertCardVoicings,
+  type VoicingChangesByCardId,
+} from '../../../music/song/voicingChanges';
+import { showFailureToast } from '../../../services/failureMessages';
 import { showToast } from '../../../services/toast';
 import { formatCount } from '../../../utils/text';
 
 export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactElement {
-  const { songEditorStore, voicingStore } = useStores();
+  const { songEditorStore, songListStore, voicingStore } = useStores();
   const editSong = useSongEdit();
   const runWhenUnlocked = useProGate();
   const isLocked = isFeatureLocked('voiceLeading', useIsPro());
   const songHasChords = useSongEditor(({ song }) => song !== null && hasChords(song));
 
-  function showResultToast(revoicedCardCount: number): void {
-    const { song: editedSong, undoEdit } = songEditorStore.getState();
-    const undoIfLatestEdit = (): void => {
-      if (songEditorStore.getState().song === editedSong) undoEdit();
-    };
+  /** The toast that calls this can outlive the editor. */
+  function revertChanges(songId: string, changes: VoicingChangesByCardId): void {
+    songListStore
+      .getState()
+      .editSong(songId, (song) => revertCardVoicings(song, changes))
+      .catch((error: unknown) => showFailureToast("Couldn't change it back", error));
+  }
+
+  function showResultToast(songId: string, changes: VoicingChangesByCardId): void {
     showToast({
       kind: 'success',
-      title: `Smoothed ${formatCount(revoicedCardCount, 'chord')}`,
+      title: `Smoothed ${formatCount(changes.size, 'chord')}`,
       detail: 'Same chords, with smaller jumps between them.',
-      action: { label: 'Change back', onPress: undoIfLatestEdit },
+      action: { label: 'Change back', onPress: () => revertChanges(songId, changes) },
     });
   }
 
@@ -38,7 +48,7 @@ export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactEleme
     if (optimizedSong === song) {
       showToast({ kind: 'info', title: 'This song is already smooth' });
     } else if (editSong(() => optimizedSong)) {
-      showResultToast(countRevoicedCards(song, optimizedSong));
+      showResultToast(song.id, diffCardVoicings(song, optimizedSong));
     }
   }
 

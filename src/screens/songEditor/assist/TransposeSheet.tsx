@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChordSequence } from './ChordSequence';
 import { SemitoneStepper } from './SemitoneStepper';
 import { useTransposition } from './useTransposition';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
+import { ChordSequence } from '../../../components/voicing/ChordSequence';
 import { useSongEditor } from '../../../hooks/useStores';
 import { listSongVoicings } from '../../../music/song/songVoicings';
 import { getSemitoneRange } from '../../../music/song/transposeSong';

@@ -6,6 +6,7 @@ import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useIsPro, useStores, useVoicings } from '../../../hooks/useStores';
 import { arrangeSequencePreview } from '../../../music/arrangement/previews';
+import { listSongCards } from '../../../music/song/songQueries';
 import { transposeSong, type Transposition } from '../../../music/song/transposeSong';
 import type { Arrangement } from '../../../types/arrangement';
 import type { ChordCard, Song } from '../../../types/song';
@@ -24,8 +25,8 @@ interface TranspositionControls {
 }
 
 function listAudibleCards({ song, voicingsById }: Transposition, isPro: boolean): ChordCard[] {
-  const { sections } = silenceLockedItems(song, voicingsById, isPro);
-  return sections.flatMap(({ cards }) => cards).filter(({ voicingId }) => voicingId !== null);
+  const cards = listSongCards(silenceLockedItems(song, voicingsById, isPro));
+  return cards.filter(({ voicingId }) => voicingId !== null);
 }
 
 function arrangeTransposition(transposition: Transposition, isPro: boolean): Arrangement | null {

@@ -159,12 +159,12 @@ describe('voice leading', () => {
     expect((await readSection()).chordNames).toBe('C G Am F');
   });
 
-  it("keeps a later edit when the toast's action is pressed", async () => {
+  it("is undone alone by the toast's action after a later edit", async () => {
     const { readSection } = await openSongMenu('C G Am F', { isPro: true });
     await pressButton('Smooth changes');
     await pressButton('Add Pop drums');
     await pressButton('Change back');
-    expect((await readSection()).drumPresetId).toBe('pop');
+    expect(await readSection()).toMatchObject({ chordNames: 'C G Am F', drumPresetId: 'pop' });
   });
 
   it('reports a song that is already optimal', async () => {
