@@ -13,14 +13,17 @@ export function LyricsRow({ section }: { section: Section }): ReactElement {
   const hasLyrics = section.lyrics !== '';
 
   return (
-    <View className="gap-2">
+    <View className="grow gap-2">
       <SectionLabel label="Lyrics" />
       <Touchable
         accessibilityLabel={hasLyrics ? `Edit lyrics: ${section.lyrics}` : 'Add lyrics'}
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-11 flex-row gap-2 rounded-control border border-border bg-control p-3"
+        className="min-h-11 grow flex-row gap-2 rounded-control border border-border bg-control p-3"
       >
-        <AppText tone={hasLyrics ? 'primary' : 'secondary'} className="flex-1">
+        <AppText
+          tone={hasLyrics ? 'primary' : 'secondary'}
+          className="flex-1 leading-[21px] tablet:leading-[26px]"
+        >
           {hasLyrics ? section.lyrics : 'Add lyrics'}
         </AppText>
         <Icon name="pencil-outline" size={18} tone="secondary" />

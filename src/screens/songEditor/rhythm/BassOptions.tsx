@@ -8,7 +8,7 @@ import { BASS_PATTERNS, type BassPattern } from '../../../types/song';
 
 const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
   root: 'Root',
-  rootFifth: 'Root + fifth',
+  rootFifth: 'Fifth',
   walk: 'Walk',
 };
 
@@ -31,14 +31,14 @@ export function BassOptions({
   onSelect,
 }: BassOptionsProps): ReactElement {
   return (
-    <View role="radiogroup" className="max-w-[560px] flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" className="flex-row flex-wrap gap-2">
       <OptionTile
         label="Off"
         accessibilityLabel="Bass: Off"
         isSelected={selectedPattern === null}
         renderDrawing={({ color }) => <Icon name="volume-off" color={color} />}
         onPress={() => onSelect(null)}
-        className="min-w-11"
+        className="min-w-[22%]"
       />
       {BASS_PATTERNS.map((bassPattern) => (
         <OptionTile
@@ -51,7 +51,7 @@ export function BassOptions({
             <PianoRollDrawing pianoRoll={PIANO_ROLLS[bassPattern]} {...props} />
           )}
           onPress={() => onSelect(bassPattern)}
-          className="min-w-14"
+          className="min-w-[22%]"
         />
       ))}
     </View>

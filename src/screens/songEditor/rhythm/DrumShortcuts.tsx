@@ -16,16 +16,16 @@ interface DrumShortcutsProps {
   onOpenPicker: () => void;
 }
 
-/** For a section without drums: the first unlocked presets for `meter`, then the picker. */
+/** For a section without drums: unlocked presets, for `meter` where any exist, then the picker. */
 export function DrumShortcuts({ meter, onSelect, onOpenPicker }: DrumShortcutsProps): ReactElement {
   const isPro = useIsPro();
-  const drumPresets = DRUM_PRESETS.filter(
-    (drumPreset) => matchesMeter(drumPreset, meter) && !isDrumPresetLocked(drumPreset.id, isPro),
-  ).slice(0, MAX_SHORTCUT_COUNT);
+  const unlockedPresets = DRUM_PRESETS.filter(({ id }) => !isDrumPresetLocked(id, isPro));
+  const matchingPresets = unlockedPresets.filter((drumPreset) => matchesMeter(drumPreset, meter));
+  const drumPresets = matchingPresets.length > 0 ? matchingPresets : unlockedPresets;
 
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {drumPresets.map(({ id, name }) => (
+      {drumPresets.slice(0, MAX_SHORTCUT_COUNT).map(({ id, name }) => (
         <Chip
           key={id}
           label={name}

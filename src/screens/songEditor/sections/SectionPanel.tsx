@@ -18,6 +18,9 @@ import { BassRow } from '../rhythm/BassRow';
 import { DrumRow } from '../rhythm/DrumRow';
 import type { ViewportStore } from '../viewportStore';
 
+/** The lyrics take the height that is left over. */
+const CONTENT_STYLE = { flexGrow: 1 };
+
 interface SectionPanelProps {
   section: Section;
   beatsPerBar: number;
@@ -55,8 +58,13 @@ export const SectionPanel = memo(function SectionPanel({
         onOpenMenu={() => setOpenSheet('menu')}
       />
       {page.pageCount > 1 && <CardPagination page={page} />}
-      <Animated.ScrollView ref={scrollRef} {...scrollViewProps} directionalLockEnabled>
-        <View className="gap-3 px-3 pb-4 pt-0.5 tablet:gap-5 tablet:px-4">
+      <Animated.ScrollView
+        ref={scrollRef}
+        {...scrollViewProps}
+        contentContainerStyle={CONTENT_STYLE}
+        directionalLockEnabled
+      >
+        <View className="grow gap-3 px-3 pb-4 pt-0.5 tablet:gap-5 tablet:px-4">
           {section.cards.length > 0 && (
             <View onLayout={handleGridLayout}>
               <CardGrid

@@ -17,6 +17,11 @@ describe('drum row', () => {
     expect((await readSection()).drumPresetId).toBe('waltz');
   });
 
+  it('offers a free pattern when every pattern for the meter is locked', async () => {
+    await launchSectionEditor(buildSong({ timeSigNum: 6, timeSigDen: 8 }));
+    expect(screen.getByRole('button', { name: 'Add Pop drums' })).toBeOnTheScreen();
+  });
+
   it('auditions two bars of the chosen pattern', async () => {
     const { audio } = await launchSectionEditor(buildSong({ tempo: 120 }));
     await pressButton('Add Pop drums');
@@ -102,7 +107,7 @@ describe('drum picker', () => {
 describe('bass row', () => {
   it('enables the chosen pattern', async () => {
     const { readSection } = await launchWithSection({}, { isPro: true });
-    await pressControl('radio', 'Bass: Root + fifth');
+    await pressControl('radio', 'Bass: Fifth');
     expect(await readSection()).toMatchObject({ bassEnabled: true, bassPattern: 'rootFifth' });
   });
 
