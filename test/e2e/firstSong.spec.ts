@@ -37,12 +37,11 @@ test('a free user plays a two-section song with drums within 12 taps of the tour
   await pressButton(page, 'Add section');
   await pressButton(page, 'Add Chorus');
   await fillSection(page, { label: 'Chorus', templateName: 'Big chorus', drumPresetName: 'Rock' });
-  await pressButton(page, 'Play song');
+  await pressButton(page, 'Play all sections');
 
   await expect(getControl(page, 'button', 'Stop song')).toBeVisible();
   await expect(page.getByText('C major · 0:16')).toBeVisible();
-  // Playback starts at the chorus, 8 seconds into the song.
-  await expect(page.getByText(/^0:(09|1\d)$/)).toBeVisible();
+  await expect(page.getByText(/^0:0[1-7]$/)).toBeVisible();
   expect(eventCounts).toMatchObject({ keydown: 0, input: 0 });
   expect(eventCounts.pointerdown).toBeGreaterThan(0);
   expect(eventCounts.pointerdown).toBeLessThanOrEqual(MAX_TAP_COUNT);

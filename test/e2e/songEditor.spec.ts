@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { parseMidi } from 'midi-file';
-import { readFileSync } from 'node:fs';
 
+import { downloadFile } from './files';
 import { startTrial } from './paywall';
 import { getControl, openPreview, openTab, pressButton, test } from './preview';
 
@@ -62,8 +62,7 @@ test('writes a song, plays it, finds it unchanged after a reload and exports it'
   await pressButton(page, 'Add Rock drums');
   await getControl(getPanel(page, 'Chorus'), 'radio', 'Bass: Walk').click();
 
-  await pressButton(page, 'Return to start');
-  await pressButton(page, 'Play song');
+  await pressButton(page, 'Play all sections');
   await expect(getControl(page, 'button', 'Return to start')).not.toContainText('0:00');
   await pressButton(page, 'Stop song');
   const expectedSnapshot = await page.getByTestId('section-pager').ariaSnapshot();
@@ -72,16 +71,13 @@ test('writes a song, plays it, finds it unchanged after a reload and exports it'
   await expect.poll(() => page.getByTestId('section-pager').ariaSnapshot()).toBe(expectedSnapshot);
 
   await pressButton(page, 'Export');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'MIDI file'),
-  ]);
-  const events = parseMidi(readFileSync(await download.path())).tracks.flat();
+  const file = await downloadFile(page, 'MIDI file');
+  const events = parseMidi(file.bytes).tracks.flat();
   const markers = events.filter((event) => event.type === 'marker').map(({ text }) => text);
   const channels = events
     .filter((event) => event.type === 'noteOn')
     .map(({ channel }) => channel + 1);
-  expect(download.suggestedFilename()).toBe('New song.mid');
+  expect(file.name).toBe('New song.mid');
   expect(markers).toEqual(['A', 'Chorus']);
   expect([...new Set(channels)]).toEqual([1, 2, 10]);
 });

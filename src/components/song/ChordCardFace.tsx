@@ -22,6 +22,17 @@ interface ChordCardFaceProps {
   hasCursor?: boolean;
 }
 
+/** Its text does not scale, because it has only the card's top padding to fit in. */
+function CursorBadge(): ReactElement {
+  return (
+    <View className="absolute right-0 top-0 rounded-bl-lg bg-accent py-px pl-2 pr-3">
+      <AppText variant="caption" tone="onAccent" allowFontScaling={false} className="font-bold">
+        Starts here
+      </AppText>
+    </View>
+  );
+}
+
 export function ChordCardFace({
   title,
   caption,
@@ -37,14 +48,14 @@ export function ChordCardFace({
 
   return (
     <View
-      className="overflow-hidden rounded-card px-3 pb-3 pt-2.5 tablet:py-4"
+      className="overflow-hidden rounded-card p-3 tablet:py-4"
       style={{ backgroundColor: isPlaying ? playingColor : backgroundColor }}
     >
       <View
         className={`absolute inset-0 rounded-card ${isPlaying ? 'border-2' : 'border'}`}
         style={{ borderColor: isPlaying ? graphicColor : borderColor }}
       />
-      {hasCursor && <View className="absolute inset-y-3 left-0 w-1 rounded-r-full bg-accent" />}
+      {hasCursor && <CursorBadge />}
       <View className="min-h-7 flex-row items-center gap-1 tablet:min-h-9">
         <AppText
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'control' : 'heading'}
@@ -55,7 +66,6 @@ export function ChordCardFace({
           {title}
         </AppText>
         {isMuted && <Icon name="lock" size={14} tone="secondary" />}
-        {hasCursor && <Icon name="flag-variant" size={14} />}
       </View>
       <AppText variant="caption" tone={isPlaying ? 'primary' : 'secondary'}>
         {caption}

@@ -23,12 +23,15 @@ export function addSection(song: Song, kind: SectionKind, cards: ChordCard[] = [
   return insertSection(song, song.sections.length, section);
 }
 
-/** The copy follows the original. */
-export function duplicateSection(song: Song, sectionId: string): Song {
-  const sectionIndex = getSectionIndex(song, sectionId);
-  const section = song.sections[sectionIndex];
+/** `toIndex` is the index of the copy, which by default follows the original. */
+export function duplicateSection(
+  song: Song,
+  sectionId: string,
+  toIndex = getSectionIndex(song, sectionId) + 1,
+): Song {
+  const section = song.sections[getSectionIndex(song, sectionId)];
   const label = getUniqueLabel(section.label, song.sections);
-  return insertSection(song, sectionIndex + 1, { ...copySection(section), label });
+  return insertSection(song, toIndex, { ...copySection(section), label });
 }
 
 /** Idempotent: an unknown `sectionId` changes nothing. */

@@ -9,8 +9,10 @@ import { SectionChips } from './sections/SectionChips';
 import { SectionPager } from './sections/SectionPager';
 import { FollowButton } from './transport/FollowButton';
 import { TransportBar } from './transport/TransportBar';
+import { useTransportActions } from './transport/useTransportActions';
 import { connectViewport, createViewportStore } from './viewportStore';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { useStores } from '../../hooks/useStores';
 import { connectSongPlayback } from '../../store/songPlayback';
@@ -21,6 +23,7 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
   const stores = useStores();
   const [viewportStore] = useState(() => createViewportStore(stores));
   const { selectSection, stopFollowing } = viewportStore.getState();
+  const transportActions = useTransportActions(song, viewportStore);
   const targetSectionId = useStore(viewportStore, (state) => state.target?.sectionId);
   const activeIndex = Math.max(
     sections.findIndex(({ id }) => id === targetSectionId),
@@ -55,12 +58,24 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
           className="flex-1 gap-2 tablet:gap-4"
           onStartShouldSetResponderCapture={handleTouchCapture}
         >
-          <SectionChips
-            sections={sections}
-            activeIndex={activeIndex}
-            onSelect={selectSection}
-            onAdd={() => setIsAddingSection(true)}
-          />
+          <View className="flex-row items-center">
+            <SectionChips
+              sections={sections}
+              activeIndex={activeIndex}
+              onSelect={selectSection}
+              onAdd={() => setIsAddingSection(true)}
+            />
+            {sections.length > 1 && (
+              <View className="border-l border-border pl-2 pr-4">
+                <Chip
+                  icon="play"
+                  label="All"
+                  accessibilityLabel="Play all sections"
+                  onPress={transportActions.playWholeSong}
+                />
+              </View>
+            )}
+          </View>
           <SectionPager
             sections={sections}
             beatsPerBar={song.timeSigNum}
@@ -74,11 +89,15 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
       <TransportBar
         song={song}
         activeSection={sections.at(activeIndex)}
-        viewportStore={viewportStore}
+        actions={transportActions}
       />
       {openCardId !== null && <ChordCardSheet cardId={openCardId} onClose={closeCardSheet} />}
       {isAddingSection && (
-        <AddSectionSheet onAdded={selectSection} onClose={() => setIsAddingSection(false)} />
+        <AddSectionSheet
+          sections={sections}
+          onAdded={selectSection}
+          onClose={() => setIsAddingSection(false)}
+        />
       )}
     </>
   );

@@ -82,6 +82,13 @@ describe('sections', () => {
     expect(screen.getByLabelText('Section Chorus 2')).toBeChecked();
   });
 
+  it('appends a copy of a repeated section', async () => {
+    await launchEditor(buildTwoSectionSong());
+    await pressButton('Add section');
+    await pressButton('Repeat A');
+    expect(listSectionLabels()).toEqual(['A', 'Chorus', 'A 2']);
+  });
+
   it('renames a section', async () => {
     await launchEditor(buildSong());
     await pressButton('A, section options');

@@ -92,6 +92,24 @@ describe('transport', () => {
     expect(listSentNotes(midiOut)).toEqual([...C_MAJOR, ...D_MINOR, ...C_MAJOR]);
   });
 
+  it('loops the section that is selected after the loop was turned on', async () => {
+    const { midiOut } = await launchWithMidiOutput(SONG);
+    await pressControl('switch', 'Loop section');
+    await pressControl('radio', 'Section Chorus');
+    await playSong();
+    await advanceTime(BAR_DURATION_MS);
+    expect(listSentNotes(midiOut)).toEqual([...E_MINOR, ...E_MINOR]);
+  });
+
+  it('plays the whole song in one tap from a later, looped section', async () => {
+    const { midiOut } = await launchWithMidiOutput(SONG);
+    await pressControl('radio', 'Section Chorus');
+    await pressControl('switch', 'Loop section');
+    await pressButton('Play all sections');
+    await advanceTime(3 * BAR_DURATION_MS);
+    expect(listSentNotes(midiOut)).toEqual([...C_MAJOR, ...D_MINOR, ...E_MINOR]);
+  });
+
   it('plays an edit made during playback', async () => {
     const cards = ['c-major-close', 'd-minor-close', 'e-minor-close'].map((voicingId) => ({
       voicingId,
@@ -143,6 +161,14 @@ describe('following the playhead', () => {
 
   it('stays on the section that the user touched', async () => {
     await playIntoChorusAfterTouch();
+    expect(screen.getByLabelText('Section A')).toBeChecked();
+  });
+
+  it('does not start while a screen reader is enabled', async () => {
+    const { device } = await launchEditor(SONG);
+    device.isScreenReaderEnabled.mockResolvedValue(true);
+    await playSong();
+    await advanceTime(2 * BAR_DURATION_MS);
     expect(screen.getByLabelText('Section A')).toBeChecked();
   });
 

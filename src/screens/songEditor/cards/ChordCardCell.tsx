@@ -63,6 +63,7 @@ export const ChordCardCell = memo(function ChordCardCell({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      accessibilityHint={hasCursor ? 'Play starts here' : undefined}
       aria-selected={hasCursor}
       {...moveActionProps}
       onPress={openCard}

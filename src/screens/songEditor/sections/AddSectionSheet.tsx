@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { RowContent, type RowContentProps } from '../../../components/RowContent';
 import { RowGroup } from '../../../components/RowGroup';
+import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useStores } from '../../../hooks/useStores';
-import { addSection } from '../../../music/song/sectionEdits';
-import { SECTION_KINDS, type SectionKind } from '../../../types/song';
+import { addSection, duplicateSection } from '../../../music/song/sectionEdits';
+import type { SongEdit } from '../../../store/songEditorStore';
+import { SECTION_KINDS, type Section, type SectionKind } from '../../../types/song';
 
 const KIND_ROWS: Record<SectionKind, Pick<RowContentProps, 'icon' | 'description'>> = {
   A: { icon: 'alpha-a-box-outline', description: 'A verse, or your main idea' },
@@ -18,16 +22,22 @@ const KIND_ROWS: Record<SectionKind, Pick<RowContentProps, 'icon' | 'description
 };
 
 interface AddSectionSheetProps {
+  sections: Section[];
   onAdded: (sectionId: string) => void;
   onClose: () => void;
 }
 
-export function AddSectionSheet({ onAdded, onClose }: AddSectionSheetProps): ReactElement {
+export function AddSectionSheet({
+  sections,
+  onAdded,
+  onClose,
+}: AddSectionSheetProps): ReactElement {
   const { songEditorStore } = useStores();
   const editSong = useSongEdit();
+  const filledSections = sections.filter(({ cards }) => cards.length > 0);
 
-  function addSectionOfKind(kind: SectionKind): void {
-    const isAdded = editSong((song) => addSection(song, kind));
+  function appendSection(edit: SongEdit): void {
+    const isAdded = editSong(edit);
     const lastSection = songEditorStore.getState().song?.sections.at(-1);
     if (isAdded && lastSection) onAdded(lastSection.id);
     onClose();
@@ -41,7 +51,7 @@ export function AddSectionSheet({ onAdded, onClose }: AddSectionSheetProps): Rea
             key={kind}
             accessibilityLabel={`Add ${kind}`}
             accessibilityHint={KIND_ROWS[kind].description}
-            onPress={() => addSectionOfKind(kind)}
+            onPress={() => appendSection((song) => addSection(song, kind))}
           >
             <RowContent title={kind} {...KIND_ROWS[kind]}>
               <Icon name="plus" size={18} tone="secondary" />
@@ -49,6 +59,24 @@ export function AddSectionSheet({ onAdded, onClose }: AddSectionSheetProps): Rea
           </Touchable>
         ))}
       </RowGroup>
+      {filledSections.length > 0 && (
+        <>
+          <SectionLabel label="Or repeat one" />
+          <View className="flex-row flex-wrap gap-2">
+            {filledSections.map(({ id, label }) => (
+              <Chip
+                key={id}
+                icon="content-copy"
+                label={label}
+                accessibilityLabel={`Repeat ${label}`}
+                onPress={() =>
+                  appendSection((song) => duplicateSection(song, id, song.sections.length))
+                }
+              />
+            ))}
+          </View>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -50,11 +50,11 @@ export const SectionChip = memo(function SectionChip({
       {...moveActionProps}
       onPress={() => onSelect(sectionId)}
       onLayout={({ nativeEvent }) => onMeasureWidth(sectionId, nativeEvent.layout.width)}
-      className={`flex-row items-center justify-center gap-1 rounded-full border px-3.5 tablet:px-5 ${className}`}
+      className={`max-w-[208px] flex-row items-center justify-center gap-1 rounded-full border px-3.5 tablet:px-5 ${className}`}
       style={{ height, minWidth: height }}
     >
       {isLooped && <Icon name="repeat" size={15} tone={tone} />}
-      <AppText variant="control" tone={tone} numberOfLines={1}>
+      <AppText variant="control" tone={tone} numberOfLines={1} className="shrink">
         {label}
       </AppText>
       {isPlaying && (

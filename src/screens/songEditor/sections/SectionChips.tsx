@@ -18,7 +18,7 @@ import { DRAG_PROPS } from '../reordering';
 const CHIP_GAP = 8;
 const CHIP_HEIGHTS = { phone: 44, tablet: 48 };
 /** Where the active chip starts after scrolling, as a fraction of the window width. */
-const ACTIVE_CHIP_POSITION = 0.35;
+const ACTIVE_CHIP_POSITION = 0.15;
 
 interface SectionChipsProps {
   sections: Section[];
@@ -76,7 +76,7 @@ export function SectionChips({
   }
 
   return (
-    <View>
+    <View className="flex-1">
       <Animated.ScrollView
         ref={scrollRef}
         horizontal

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '../../../components/Chip';
-import { usePlaybackState } from '../../../hooks/useStores';
+import { usePlaybackState, useSongEditor } from '../../../hooks/useStores';
 import type { ViewportStore } from '../viewportStore';
 
-/** Appears while the song plays and a touch has stopped the view from following it. */
+/** Appears while the playhead can leave the view, because following has stopped. */
 export function FollowButton({
   viewportStore,
 }: {
@@ -14,7 +14,12 @@ export function FollowButton({
 }): ReactElement | null {
   const isPlaying = usePlaybackState((state) => state.status === 'playing');
   const isFollowingPlayhead = useStore(viewportStore, (state) => state.isFollowingPlayhead);
-  if (!isPlaying || isFollowingPlayhead) return null;
+  const loopedSectionId = useSongEditor((state) => state.loopedSectionId);
+  const isLoopInView = useStore(
+    viewportStore,
+    ({ target }) => target?.sectionId === loopedSectionId,
+  );
+  if (!isPlaying || isFollowingPlayhead || isLoopInView) return null;
 
   return (
     <View className="absolute bottom-2 right-6">
