@@ -8,27 +8,33 @@ import {
   NOTHING_TO_RESTORE_MESSAGE,
   RESTORED_MESSAGE,
 } from '../services/billing/billingMessages';
+import { showToast } from '../services/toast';
 import type { PlanId } from '../types/entitlement';
 
 type BillingRequest = 'buy' | 'restore' | 'manage';
+type FailureHandler = (message: BillingMessage) => void;
 
 interface BillingActions {
   /** While it is not null, every action is ignored. */
   activeRequest: BillingRequest | null;
-  buyPlan: (planId: PlanId) => Promise<void>;
+  buyPlan: (planId: PlanId, onFailure: FailureHandler) => Promise<void>;
   restorePurchases: () => Promise<void>;
   manageSubscription: () => Promise<void>;
 }
 
-/** The actions never reject: `onMessage` receives each outcome that the user must be told. */
-export function useBillingActions(onMessage: (message: BillingMessage) => void): BillingActions {
+/** The actions never reject. `restorePurchases` and `manageSubscription` report with a toast. */
+export function useBillingActions(): BillingActions {
   const { billing } = useServices();
   const { entitlementStore } = useStores();
   const [activeRequest, setActiveRequest] = useState<BillingRequest | null>(null);
   // A second tap can arrive before the render that reflects `activeRequest`.
   const isBusyRef = useRef(false);
 
-  async function runRequest(request: BillingRequest, send: () => Promise<void>): Promise<void> {
+  async function runRequest(
+    request: BillingRequest,
+    send: () => Promise<void>,
+    onFailure: FailureHandler = showToast,
+  ): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setActiveRequest(request);
@@ -36,7 +42,7 @@ export function useBillingActions(onMessage: (message: BillingMessage) => void):
       await send();
     } catch (error) {
       const message = describeBillingFailure(error);
-      if (message) onMessage(message);
+      if (message) onFailure(message);
     }
     isBusyRef.current = false;
     setActiveRequest(null);
@@ -44,12 +50,13 @@ export function useBillingActions(onMessage: (message: BillingMessage) => void):
 
   async function restorePurchases(): Promise<void> {
     await entitlementStore.getState().restorePurchases();
-    onMessage(entitlementStore.getState().isPro ? RESTORED_MESSAGE : NOTHING_TO_RESTORE_MESSAGE);
+    showToast(entitlementStore.getState().isPro ? RESTORED_MESSAGE : NOTHING_TO_RESTORE_MESSAGE);
   }
 
   return {
     activeRequest,
-    buyPlan: (planId) => runRequest('buy', () => entitlementStore.getState().buyPlan(planId)),
+    buyPlan: (planId, onFailure) =>
+      runRequest('buy', () => entitlementStore.getState().buyPlan(planId), onFailure),
     restorePurchases: () => runRequest('restore', restorePurchases),
     manageSubscription: () => runRequest('manage', () => billing.openSubscriptionSettings()),
   };

@@ -21,19 +21,13 @@ import type { RootStackParamList } from '../types/routes';
 type PaywallScreenProps = NativeStackScreenProps<RootStackParamList, 'Paywall'>;
 
 export function PaywallScreen({ navigation, route }: PaywallScreenProps): ReactElement {
-  const [message, setMessage] = useState<BillingMessage | null>(null);
-  const { activeRequest, buyPlan, restorePurchases, manageSubscription } =
-    useBillingActions(setMessage);
+  const [failureMessage, setFailureMessage] = useState<BillingMessage | null>(null);
+  const { activeRequest, buyPlan, restorePurchases, manageSubscription } = useBillingActions();
   const { isSubscriber, hasUpgradedToLifetime } = usePaywallCompletion();
 
   function handleBuy(planId: PlanId): void {
-    setMessage(null);
-    void buyPlan(planId);
-  }
-
-  function handleRestore(): void {
-    setMessage(null);
-    void restorePurchases();
+    setFailureMessage(null);
+    void buyPlan(planId, setFailureMessage);
   }
 
   return (
@@ -43,7 +37,7 @@ export function PaywallScreen({ navigation, route }: PaywallScreenProps): ReactE
         <AppText role="heading" variant="item" className="flex-1">
           Chordlark Pro
         </AppText>
-        <Button label="Restore" isBusy={activeRequest === 'restore'} onPress={handleRestore} />
+        <Button label="Restore" isBusy={activeRequest === 'restore'} onPress={restorePurchases} />
       </View>
       <PaywallLayout
         overview={<ProOverview feature={route.params.feature} isSubscriber={isSubscriber} />}
@@ -52,7 +46,7 @@ export function PaywallScreen({ navigation, route }: PaywallScreenProps): ReactE
             <PlanPicker
               isSubscriber={isSubscriber}
               isBuying={activeRequest === 'buy'}
-              message={message}
+              failureMessage={failureMessage}
               onBuy={handleBuy}
             />
             <LegalLinks />

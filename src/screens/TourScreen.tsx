@@ -32,7 +32,7 @@ export function TourScreen(): ReactElement {
           <ClipPage key={clipIndex} clip={TOUR_CLIPS[clipIndex]} />
         </View>
       </GestureDetector>
-      <View className="w-full max-w-[480px] flex-row gap-2 self-center px-4 pb-4 pt-2 tablet:pb-10">
+      <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center px-4 pb-4 pt-2 tablet:pb-10">
         {clipIndex > 0 && (
           <IconButton
             icon="chevron-left"

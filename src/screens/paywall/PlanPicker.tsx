@@ -19,14 +19,14 @@ interface PlanPickerProps {
   /** A subscriber is offered Lifetime only, because Google Play would bill both subscriptions. */
   isSubscriber: boolean;
   isBuying: boolean;
-  message: BillingMessage | null;
+  failureMessage: BillingMessage | null;
   onBuy: (planId: PlanId) => void;
 }
 
 export function PlanPicker({
   isSubscriber,
   isBuying,
-  message,
+  failureMessage,
   onBuy,
 }: PlanPickerProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +47,7 @@ export function PlanPicker({
   if (visibleOffers.length === 0) {
     return (
       <View className="gap-2">
-        <BillingNotice {...(message ?? STORE_UNAVAILABLE_MESSAGE)} />
+        <BillingNotice {...STORE_UNAVAILABLE_MESSAGE} />
         <Button label="Try again" variant="primary" onPress={reloadOffers} />
       </View>
     );
@@ -72,7 +72,7 @@ export function PlanPicker({
           </View>
         ))}
       </View>
-      {message && <BillingNotice {...message} />}
+      {failureMessage && <BillingNotice {...failureMessage} />}
       <Button
         label={getBuyLabel(selectedOffer)}
         variant="primary"

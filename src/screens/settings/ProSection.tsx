@@ -12,13 +12,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { isSubscription } from '../../entitlement/isSubscription';
 import { useBillingActions } from '../../hooks/useBillingActions';
 import { useEntitlement, useIsPro } from '../../hooks/useStores';
-import { showToast } from '../../services/toast';
 
 export function ProSection(): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const entitlement = useEntitlement((state) => state.entitlement);
-  const { activeRequest, restorePurchases, manageSubscription } = useBillingActions(showToast);
+  const { activeRequest, restorePurchases, manageSubscription } = useBillingActions();
   const { title, description } = getProStatus(entitlement, isPro, new Date());
   const openPaywall = (): void => navigation.navigate('Paywall', {});
 

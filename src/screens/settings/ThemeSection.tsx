@@ -36,7 +36,7 @@ function ThemeSwatch({ presetId, isSelected, onSelect }: ThemeSwatchProps): Reac
       aria-checked={isSelected}
       accessibilityLabel={name}
       onPress={onSelect}
-      className={`min-w-[30%] grow gap-4 overflow-hidden rounded-card border-2 p-2.5 tablet:gap-8 tablet:p-3 ${isSelected ? 'border-accent' : 'border-border'}`}
+      className={`grow basis-[30%] gap-4 overflow-hidden rounded-card border-2 p-2.5 tablet:gap-8 tablet:p-3 ${isSelected ? 'border-accent' : 'border-border'}`}
     >
       <LinearGradient colors={[gradientColor, colors.background]} style={StyleSheet.absoluteFill} />
       <View className="flex-row justify-between">
@@ -48,7 +48,7 @@ function ThemeSwatch({ presetId, isSelected, onSelect }: ThemeSwatchProps): Reac
         </View>
         {isSelected && <Icon name="check-circle" size={18} color={colors.accent} />}
       </View>
-      <AppText variant="control" style={{ color: colors.accent }}>
+      <AppText variant="caption" className="font-bold" style={{ color: colors.accent }}>
         {name}
       </AppText>
     </Touchable>

@@ -158,6 +158,15 @@ describe('buying', () => {
     await pressButton('Restore');
     expect(screen.getByText(/^Nothing to restore/)).toBeOnTheScreen();
   });
+
+  it('reports the result of a restore while the prices are loading', async () => {
+    const { billing } = await launchApp();
+    jest.spyOn(billing, 'getOffers').mockReturnValue(new Promise(jest.fn()));
+    await openTab('Settings');
+    await pressButton('See Pro plans');
+    await pressButton('Restore');
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
 });
 
 describe('for a subscriber', () => {
