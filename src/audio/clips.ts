@@ -45,5 +45,5 @@ export async function mixChordClip(
     frameCount: getVoiceFrameCount(instrument, durationMs - offsetMs),
   }));
   const frameCount = Math.max(getVoiceFrameCount(instrument, durationMs), MIN_FILE_FRAME_COUNT);
-  return createClip(await mixVoices(voices, frameCount, context));
+  return createClip(await mixVoices(new Float32Array(frameCount), voices, context));
 }

@@ -1,7 +1,7 @@
 import type { BarPlan } from './barPlans';
-import type { PcmCache } from './pcmCache';
+import type { MixerCaches } from './pcmCache';
 import { MAX_TAIL_MS } from './timeline';
-import { type MixContext, mixVoices, type Voice } from './voices';
+import { addVoices, type MixContext, mixVoices, type Voice } from './voices';
 import { FRAMES_PER_MS } from './wav';
 
 /**
@@ -17,9 +17,7 @@ const HEAD_FRAME_COUNT = MAX_TAIL_MS * FRAMES_PER_MS;
  */
 const PRE_ROLL_FRAME_COUNT = 8 * FRAMES_PER_MS;
 
-export interface BarContext extends MixContext {
-  barCache: PcmCache;
-}
+export type BarContext = MixContext & MixerCaches;
 
 export interface MixedBar {
   /** A view of a cache entry, which must not be modified. */
@@ -31,6 +29,26 @@ function getVoiceKey({ setName, note, velocity, startFrame, frameCount }: Voice)
   return `${setName},${note},${velocity},${startFrame},${frameCount}`;
 }
 
+function getSegmentKey(voices: readonly Voice[], frameCount: number): string {
+  return `${frameCount}:${voices.map(getVoiceKey).join(' ')}`;
+}
+
+/** Returns a new array, which the caller can add to. */
+async function mixDrums(
+  drumVoices: readonly Voice[],
+  frameCount: number,
+  context: BarContext,
+): Promise<Float32Array> {
+  const key = getSegmentKey(drumVoices, frameCount);
+  const cachedMix = context.drumBarCache.get(key);
+  if (cachedMix) return cachedMix.slice();
+
+  const mix = new Float32Array(frameCount);
+  await addVoices(mix, drumVoices, context);
+  context.drumBarCache.set(key, mix.slice());
+  return mix;
+}
+
 /** Returns the cache entry for the pre-roll and the frames from `startFrame` to `endFrame`. */
 async function mixSegment(
   bar: BarPlan,
@@ -39,18 +57,18 @@ async function mixSegment(
   context: BarContext,
 ): Promise<Int16Array> {
   const firstFrame = startFrame - PRE_ROLL_FRAME_COUNT;
-  const voices = bar.voices.filter(
-    (voice) => voice.startFrame < endFrame && voice.startFrame + voice.frameCount > firstFrame,
-  );
-  const key = `${startFrame}-${endFrame}:${voices.map(getVoiceKey).join(' ')}`;
+  const frameCount = endFrame - firstFrame;
+  const voices = bar.voices
+    .map((voice) => ({ ...voice, startFrame: voice.startFrame - firstFrame }))
+    .filter((voice) => voice.startFrame < frameCount && voice.startFrame + voice.frameCount > 0);
+  const key = getSegmentKey(voices, frameCount);
   const cachedPcm = context.barCache.get(key);
   if (cachedPcm) return cachedPcm;
 
-  const shiftedVoices = voices.map((voice) => ({
-    ...voice,
-    startFrame: voice.startFrame - firstFrame,
-  }));
-  const pcm = await mixVoices(shiftedVoices, endFrame - firstFrame, context);
+  const drumVoices = voices.filter((voice) => voice.setName === 'drums');
+  const pitchedVoices = voices.filter((voice) => voice.setName !== 'drums');
+  const drumMix = await mixDrums(drumVoices, frameCount, context);
+  const pcm = await mixVoices(drumMix, pitchedVoices, context);
   context.barCache.set(key, pcm);
   return pcm;
 }

@@ -56,19 +56,26 @@ function addVoice(mix: Float32Array, voice: Voice, pcm: Int16Array): void {
   }
 }
 
-/** Mixes frames 0 to `frameCount` of `voices` into PCM that never clips. */
-export async function mixVoices(
+export async function addVoices(
+  mix: Float32Array,
   voices: readonly Voice[],
-  frameCount: number,
   context: MixContext,
-): Promise<Int16Array> {
-  const mix = new Float32Array(frameCount);
+): Promise<void> {
   for (const voice of voices) {
     const samples = await context.sampleBank.loadSampleSet(voice.setName);
     const sample = findNearestSample(samples, voice.note);
     addVoice(mix, voice, getPitchedPcm(sample, voice.note, voice.frameCount, context.noteCache));
     await context.yieldIfDue();
   }
+}
+
+/** Adds `voices` to `mix`, in place, and returns the result as PCM that never clips. */
+export async function mixVoices(
+  mix: Float32Array,
+  voices: readonly Voice[],
+  context: MixContext,
+): Promise<Int16Array> {
+  await addVoices(mix, voices, context);
   limitPeaks(mix);
   await context.yieldIfDue();
   return new Int16Array(mix);

@@ -16,7 +16,7 @@ import {
 } from '../../../test/support/audio';
 import type { Arrangement } from '../../types/arrangement';
 import type { ChordCard, Song } from '../../types/song';
-import { createMixerCaches, type PcmCache } from '../pcmCache';
+import { createMixerCaches } from '../pcmCache';
 import { FRAMES_PER_MS } from '../wav';
 
 const C_MAJOR = { voicingId: 'c-major-close' };
@@ -159,8 +159,11 @@ describe('streamSong', () => {
 });
 
 describe('bar cache', () => {
-  const disabledCache: PcmCache = { get: () => undefined, set: () => {}, calculatedSize: 0 };
-  const uncachedMixer = createTestMixer({}, { barCache: disabledCache, noteCache: disabledCache });
+  const disabledCache = { get: () => undefined, set: () => {}, calculatedSize: 0 };
+  const uncachedMixer = createTestMixer(
+    {},
+    { barCache: disabledCache, drumBarCache: disabledCache, noteCache: disabledCache },
+  );
   const cards = [C_MAJOR, { ...A_MINOR, beats: 6 }, { ...G_MAJOR, beats: 2 }, C_MAJOR, C_MAJOR];
 
   it.each<[string, Partial<ChordCard>, Partial<Song>]>([
@@ -182,6 +185,16 @@ describe('bar cache', () => {
     expect(hashPcm(await renderSongPcm(edited, mixer))).toBe(
       hashPcm(await renderSongPcm(edited, uncachedMixer)),
     );
+  });
+
+  it('does not mix the drums again for new chords', async () => {
+    const caches = createMixerCaches();
+    const cachingMixer = createTestMixer({}, caches);
+    await renderSongPcm(arrangeWithBassAndDrums([C_MAJOR]), cachingMixer);
+    const setEntry = jest.spyOn(caches.drumBarCache, 'set');
+    await renderSongPcm(arrangeWithBassAndDrums([G_MAJOR]), cachingMixer);
+
+    expect(setEntry).not.toHaveBeenCalled();
   });
 
   describe('after prefillCache', () => {
