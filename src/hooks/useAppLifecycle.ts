@@ -6,6 +6,12 @@ import { useStores } from './useStores';
 export function useAppLifecycle(): void {
   const { playback, entitlementStore, songEditorStore } = useStores();
 
+  // The stores outlive an Android activity, and a new activity starts in the foreground.
+  useEffect(() => {
+    playback.setForeground(true);
+    return playback.stopAllNotes;
+  }, [playback]);
+
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       playback.setForeground(status !== 'background');

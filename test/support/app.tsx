@@ -80,6 +80,12 @@ export async function restartApp(services, overrides = {}) {
   });
 }
 
+/** Mounts the app again in the same runtime, as Android does when it recreates the activity. */
+export async function remountApp(services) {
+  screen.unmount();
+  await renderApp(services);
+}
+
 export async function pressControl(role, name) {
   const control = screen.getByRole(role, { name });
   await runAndSettle(() => fireEvent.press(control));
