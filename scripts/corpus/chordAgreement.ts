@@ -33,7 +33,11 @@ export function measureChordAgreement(
   timeline: Timeline,
   labelText: string,
 ): number {
-  const detectedChords = cards.map((card) => getTimedChord(card, timeline));
+  const detectedChords = cards.map((card, index) => {
+    const endTick =
+      cards.at(index + 1)?.sourceTick ?? card.sourceTick + card.beats * timeline.ticksPerBeat;
+    return getTimedChord(card, endTick, timeline);
+  });
   let labelledSeconds = 0;
   let agreedSeconds = 0;
   for (const label of parseLabels(labelText)) {
@@ -67,11 +71,10 @@ function parseLabels(labelText: string): TimedChord[] {
     });
 }
 
-function getTimedChord(card: ImportedCard, { tempoMap, ticksPerBeat }: Timeline): TimedChord {
-  const [startSeconds, endSeconds] = [
-    card.sourceTick,
-    card.sourceTick + card.beats * ticksPerBeat,
-  ].map((tick) => getMicrosecondsAtTick(tempoMap, tick) / 1e6);
+function getTimedChord(card: ImportedCard, endTick: number, { tempoMap }: Timeline): TimedChord {
+  const [startSeconds, endSeconds] = [card.sourceTick, endTick].map(
+    (tick) => getMicrosecondsAtTick(tempoMap, tick) / 1e6,
+  );
   return { startSeconds, endSeconds, root: card.root, triad: getTriad(card) };
 }
 

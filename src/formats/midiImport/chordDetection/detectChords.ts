@@ -13,6 +13,9 @@ import { segmentChords } from './segmentChords';
 import { listTonalTracks } from './tonalNotes';
 import { TRIAD_TEMPLATES, voiceTriad } from './triads';
 
+/** With this many chords, their changes are better evidence of the bar lines than the file's start. */
+const MIN_FULL_SONG_CHORD_COUNT = 16;
+
 /** Finds the harmony across all tracks. Throws ImportError when no song could be this long. */
 export function detectChords(timeline: Timeline): ChordSequence {
   const noteTracks = listTonalTracks(timeline);
@@ -50,7 +53,7 @@ function groupNotesByBeat(notes: readonly MidiNote[], grid: BeatGrid): MidiNote[
 
 /**
  * A song that starts with a pickup would have all its chords off the bar lines, and so off the
- * drums. Returns the beats of leading silence to keep so that the most changes land on bar lines.
+ * drums. Returns the beats to add to the first chord so that the most changes land on bar lines.
  */
 function countLeadInBeats(
   segments: readonly PathSegment[],
@@ -58,11 +61,12 @@ function countLeadInBeats(
   beatsPerBar: number,
 ): number {
   const silentBeatCount = Math.max(0, Math.round(grid.beatTicks[0] / grid.ticksPerBeat));
-  const alignedBeatCounts = listIndexes(Math.min(beatsPerBar, silentBeatCount + 1)).map(
-    (leadInBeats) =>
-      segments
-        .filter(({ startIndex }) => (startIndex + leadInBeats) % beatsPerBar === 0)
-        .reduce((total, { startIndex, endIndex }) => total + endIndex - startIndex, 0),
+  const isFullSong = segments.length >= MIN_FULL_SONG_CHORD_COUNT;
+  const optionCount = isFullSong ? beatsPerBar : Math.min(beatsPerBar, silentBeatCount + 1);
+  const alignedBeatCounts = listIndexes(optionCount).map((leadInBeats) =>
+    segments
+      .filter(({ startIndex }) => (startIndex + leadInBeats) % beatsPerBar === 0)
+      .reduce((total, { startIndex, endIndex }) => total + endIndex - startIndex, 0),
   );
   return alignedBeatCounts.indexOf(Math.max(...alignedBeatCounts));
 }

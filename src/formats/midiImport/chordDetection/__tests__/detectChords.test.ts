@@ -129,6 +129,12 @@ describe('detectChords', () => {
     expect(detectChart(buildTrack(notes))).toBe('G:4 C:4 F:4');
   });
 
+  it('fills the bar of a pickup on tick 0 of a full song', () => {
+    const chords = Array(4).fill(POP_PROGRESSION).flat();
+    const notes = [...buildChord(G_MAJOR, 0, 1), ...buildProgression(chords, 4, 1)];
+    expect(detectChart(buildTrack(notes))).toMatch(/^G:4 C:4 G:4/);
+  });
+
   it('gives each card the mean velocity of its notes', () => {
     const notes = [
       ...buildChord(C_MAJOR, 0, 4, { velocity: 50 }),
