@@ -123,7 +123,11 @@ function updateOrders(
   storedOrders: ReadonlyMap<string, number>,
   writtenRows: readonly (SectionRow | CardRow)[],
   deletedIds: readonly string[],
-): Map<string, number> {
+): ReadonlyMap<string, number> {
+  const isUnchanged =
+    deletedIds.length === 0 && writtenRows.every((row) => row.order === storedOrders.get(row.id));
+  if (isUnchanged) return storedOrders;
+
   const orders = new Map(storedOrders);
   writtenRows.forEach((row) => orders.set(row.id, row.order));
   deletedIds.forEach((id) => orders.delete(id));

@@ -24,18 +24,20 @@ interface SongChange {
 export function assertStorableSong(change: SongChange, voicingsById: VoicingsById): void {
   const { song, previousSong, newVoicings } = change;
   const previousSections = previousSong?.sections ?? [];
-  const cards = song.sections.flatMap((section) => section.cards);
-  const previousCards = previousSections.flatMap((section) => section.cards);
-  const newVoicingIds = collectIds(newVoicings);
 
   assertSongLimits(song);
   assertUniqueIds(song.sections);
-  assertUniqueIds(cards);
   assertStorableVoicings(newVoicings, voicingsById);
   parseRecord(songFieldsSchema, song);
   for (const section of listAddedItems(previousSections, song.sections)) {
     parseRecord(sectionFieldsSchema, section);
   }
+  if (song.sections.every(({ cards }, index) => cards === previousSections[index]?.cards)) return;
+
+  const cards = song.sections.flatMap((section) => section.cards);
+  const previousCards = previousSections.flatMap((section) => section.cards);
+  const newVoicingIds = collectIds(newVoicings);
+  assertUniqueIds(cards);
   for (const card of listAddedItems(previousCards, cards)) {
     parseRecord(cardSchema, card);
     assertKnownVoicing(card, (id) => voicingsById.has(id) || newVoicingIds.has(id));
