@@ -38,15 +38,23 @@ export function OpeningChords({ summary }: { summary: SongSummary }): ReactEleme
 
   return (
     <View aria-hidden className="h-9 flex-row gap-1.5 tablet:h-16 tablet:w-[45%] tablet:gap-2">
-      {listIndexes(TILE_COUNT).map((index) =>
-        index < voicings.length ? (
-          <ChordTile key={index} voicing={voicings[index]} />
-        ) : (
-          <View
-            key={index}
-            className="flex-1 rounded-lg border border-dashed border-border tablet:rounded-control"
-          />
-        ),
+      {voicings?.length === 0 ? (
+        <View className="flex-1 items-center justify-center rounded-lg border border-dashed border-border tablet:rounded-control">
+          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Tap to add chords
+          </AppText>
+        </View>
+      ) : (
+        listIndexes(TILE_COUNT).map((index) =>
+          voicings?.[index] ? (
+            <ChordTile key={index} voicing={voicings[index]} />
+          ) : (
+            <View
+              key={index}
+              className="flex-1 rounded-lg border border-dashed border-border tablet:rounded-control"
+            />
+          ),
+        )
       )}
     </View>
   );

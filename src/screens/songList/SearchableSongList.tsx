@@ -41,7 +41,7 @@ export function SearchableSongList({
         <View className="flex-1 justify-center">
           <SearchField
             accessibilityLabel="Search songs"
-            placeholder="Search songs"
+            placeholder="Search"
             query={query}
             onChangeQuery={changeQuery}
           />

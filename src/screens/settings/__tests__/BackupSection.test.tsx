@@ -41,6 +41,13 @@ describe('backup', () => {
     expect(screen.getByRole('button', { name: 'Back up' })).toBeBusy();
   });
 
+  it('reports a failed share', async () => {
+    const { files } = await launchSettings([SONG]);
+    jest.spyOn(files, 'shareFile').mockRejectedValue(new Error('Share sheet is unavailable'));
+    await pressButton('Back up');
+    expect(screen.getByText("Couldn't back up")).toBeOnTheScreen();
+  });
+
   it('reports a failed read and shares nothing', async () => {
     const { files, sqlite } = await launchSettings([SONG]);
     sqlite.failStatement();

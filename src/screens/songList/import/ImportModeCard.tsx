@@ -61,12 +61,14 @@ export function ImportModeCard({
       >
         <View className="flex-row items-center gap-2">
           <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={22} />
-          <AppText variant="item" className="flex-1">
-            {title}
-          </AppText>
-          <AppText variant="control" tone="secondary">
-            {cardCountText}
-          </AppText>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText variant="item" className="shrink">
+              {title}
+            </AppText>
+            <AppText variant="control" tone="secondary">
+              {cardCountText}
+            </AppText>
+          </View>
         </View>
         <AppText variant="caption" tone="secondary">
           {description}
