@@ -55,7 +55,6 @@ export function ChordCardFace({
         className={`absolute inset-0 rounded-card ${isPlaying ? 'border-2' : 'border'}`}
         style={{ borderColor: isPlaying ? graphicColor : borderColor }}
       />
-      {hasCursor && <CursorBadge />}
       <View className="min-h-7 flex-row items-center gap-1 tablet:min-h-9">
         <AppText
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'control' : 'heading'}
@@ -82,6 +81,7 @@ export function ChordCardFace({
           />
         ))}
       </View>
+      {hasCursor && <CursorBadge />}
     </View>
   );
 }
