@@ -35,7 +35,6 @@ const SYMBOLS_BY_ALIAS: Record<string, string> = {
   eleventh: '11',
   thirteenth: '13',
   chord: '',
-  chords: '',
   th: '',
   min: 'm',
   mi: 'm',

@@ -15,7 +15,7 @@ export interface SearchEntry {
   tagText: string;
 }
 
-/** Detecting a chord for the first time takes about 2 ms on Hermes. */
+/** Small, because the first detection of each chord type is slow on Hermes. */
 const INDEXING_BATCH_SIZE = 16;
 
 // An edit replaces the voicing and its list, so neither cache is ever stale.

@@ -38,11 +38,11 @@ function completeLastWord(text: string): string {
 
 /** `text` must come from normalizeSearchText. */
 export function parseSearchQuery(text: string): SearchQuery {
-  const completedWords = completeLastWord(text).split(' ');
+  const criteriaText = text.replace(/ chords?$/, '');
+  const completedWords = completeLastWord(criteriaText).split(' ');
   const tagWords = completedWords.length > 1 ? completedWords.filter(isTagWord) : [];
   const chordText = completedWords.filter((word) => !tagWords.includes(word)).join(' ');
   const symbol = parseChordSymbol(chordText);
   const suffix = isCompleteSymbol(symbol) ? null : normalizeSuffix(chordText) || null;
-  const words = text.replace(/ chords?$/, '').split(' ');
-  return { text, words, tagWords, symbol, suffix };
+  return { text, words: criteriaText.split(' '), tagWords, symbol, suffix };
 }
