@@ -14,7 +14,12 @@ function ChordCell({ voicing }: { voicing: Voicing }): ReactElement {
       className="grow justify-center rounded-lg border px-1 py-1"
       style={{ backgroundColor, borderColor }}
     >
-      <AppText variant="caption" numberOfLines={2} className="text-center font-bold">
+      <AppText
+        variant="caption"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        className="text-center font-bold"
+      >
         {voicing.name}
       </AppText>
     </View>

@@ -50,6 +50,11 @@ export function VoicingEditor({
     scrollViewRef.current?.scrollToEnd();
   }
 
+  function handleNameFocus(): void {
+    setIsNameFocused(true);
+    scrollToName();
+  }
+
   /** The keyboard shortens the scroll view, and an error message lengthens its content. */
   function handleResize(): void {
     if (isNameFocused) scrollToName();
@@ -90,7 +95,7 @@ export function VoicingEditor({
             value={getDraftName(draft, source)}
             errorMessage={nameError}
             onChangeText={setName}
-            onFocus={() => setIsNameFocused(true)}
+            onFocus={handleNameFocus}
             onBlur={() => setIsNameFocused(false)}
             autoCorrect={false}
             selectTextOnFocus
