@@ -29,7 +29,9 @@ function packSongPosition(sixteenthCount: number): number {
 }
 
 /** Drops every message when `midiModule` is null. */
-export function createNativeMidiSender(midiModule: MidiModule | null): MidiSender {
+export function createNativeMidiSender(
+  midiModule: Pick<MidiModule, 'getTimeMs' | 'scheduleMessage' | 'cancelScheduledMessages'> | null,
+): MidiSender {
   const convertTimestamp = createTimestampConverter(
     () => midiModule?.getTimeMs() ?? performance.now(),
   );
