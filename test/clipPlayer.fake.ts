@@ -61,12 +61,12 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
 
   function emitStatus() {
     const isFinished = getTimeMs() >= getEndTimeMs();
-    if (isFinished) halt();
+    if (isFinished) stopPlayback();
     else scheduleStatus();
     onEvent({ type: isFinished ? 'finished' : 'playing' });
   }
 
-  function halt() {
+  function stopPlayback() {
     anchor = { timeMs: getTimeMs(), positionMs: getPositionMs() };
     player.isPlaying = false;
     cancelStatus?.();
@@ -95,7 +95,7 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
     },
     play() {
       assertNotReleased();
-      halt();
+      stopPlayback();
       anchor.timeMs = Math.max(anchor.timeMs, loadedTimeMs) + options.getStartLatencyMs();
       player.isPlaying = true;
       player.starts.push({ ...anchor, volume: player.volume });
@@ -104,7 +104,7 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
     },
     pause() {
       assertNotReleased();
-      halt();
+      stopPlayback();
     },
     async seekTo(positionMs) {
       assertNotReleased();
@@ -126,16 +126,16 @@ export function createFakeClipPlayer(options: FakeClipPlayerOptions): FakeClipPl
     },
     release() {
       assertNotReleased();
-      halt();
+      stopPlayback();
       player.releaseTimeMs = getTimeMs();
     },
 
     interrupt() {
-      halt();
+      stopPlayback();
       onEvent({ type: 'interrupted' });
     },
     fail() {
-      halt();
+      stopPlayback();
       onEvent({ type: 'failed', error: new Error(`Decoder error for ${uri}`) });
     },
     shiftPosition(offsetMs) {

@@ -37,10 +37,10 @@ export function createClipVoice({ output, clock, uri, onRelease }: ClipVoiceOpti
   });
 
   function handleEvent(event: ClipEvent): void {
-    if (event.type === 'finished') rewind();
+    if (event.type === 'finished') rewindPlayer();
     // An interrupted player would resume by itself when the interruption ends.
     else if (event.type === 'interrupted') release();
-    else if (event.type === 'failed') fail(event.error);
+    else if (event.type === 'failed') handleFailure(event.error);
   }
 
   function enterState(nextState: typeof state): void {
@@ -58,10 +58,10 @@ export function createClipVoice({ output, clock, uri, onRelease }: ClipVoiceOpti
       .then(() => {
         if (transitionCount === expectedTransitionCount) onSeeked();
       })
-      .catch(fail);
+      .catch(handleFailure);
   }
 
-  function rewind(): void {
+  function rewindPlayer(): void {
     enterState('stopping');
     // Android does not pause a finished player, so seeking it would replay the clip.
     player.pause();
@@ -70,14 +70,14 @@ export function createClipVoice({ output, clock, uri, onRelease }: ClipVoiceOpti
 
   function fadeOut(remainingFrameCount: number): void {
     if (remainingFrameCount === 0) {
-      rewind();
+      rewindPlayer();
       return;
     }
     player.setVolume((volume * (remainingFrameCount - 1)) / FADE_FRAME_COUNT);
     cancelFade = clock.requestFrame(() => fadeOut(remainingFrameCount - 1));
   }
 
-  function fail(error: unknown): void {
+  function handleFailure(error: unknown): void {
     completion?.reject(error);
     release();
   }
