@@ -51,5 +51,7 @@ module.exports = {
   projects: [nodeProject, createDeviceProject('ios'), createDeviceProject('android')],
   // With a cold cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 120_000,
+  // The default reserves a core for the parent process, which is idle during a run.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };
