@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship untranspiled source or ES modules. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -51,7 +53,7 @@ module.exports = {
   projects: [nodeProject, createDeviceProject('ios'), createDeviceProject('android')],
   // With a cold cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 120_000,
-  // The default reserves a core for the parent process, which is idle during a run.
-  maxWorkers: '100%',
+  // The parent process is idle during a run, so it needs no core. The cap bounds memory use.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const DEVELOPMENT_BUNDLE_SPEC = 'developmentBundle.spec.ts';
 const port = Number(process.env.PREVIEW_PORT ?? 8081);
 
 function findChromium(): string {
@@ -30,6 +31,11 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'flows', testIgnore: DEVELOPMENT_BUNDLE_SPEC, teardown: 'bundle' },
+    // Bundling for a phone occupies Metro, so it runs after the flows.
+    { name: 'bundle', testMatch: DEVELOPMENT_BUNDLE_SPEC },
+  ],
   webServer: {
     command: `npm run dev -- --port ${port}`,
     port,
