@@ -4,7 +4,7 @@ import { hasPitchClass, type PitchClassSet } from './chords/pitchClassSets';
 import { reduceToTriads } from './chords/voicingTriads';
 import { createKeyFitPredicate, getMajorScale } from './keyDetection';
 import { getPitchClass } from './notes';
-import { encodeTriad, TRIAD_COUNT } from './prediction/triads';
+import { decodeTriad, encodeTriad, TRIAD_COUNT, TRIAD_INDEXES } from './prediction/triads';
 import { createHarmony, type Harmony } from './song/songHarmony';
 import { suggestNextChords, type Triad } from './suggestions';
 import type { Quality, Voicing } from '../types/voicing';
@@ -93,21 +93,20 @@ function findNearestVoicing(
   return findMinBy(candidates, ({ notes }) => getNoteMovement(previousVoicing.notes, notes));
 }
 
-/** Returns one unlocked voicing per triad: those that fit the key first, each group by probability. */
-function rankSuggestions(
-  previousVoicings: readonly Voicing[],
+/** Returns one unlocked voicing per triad: those that fit the key first, each group in input order. */
+function createSuggestions(
+  rankedTriads: readonly Triad[],
+  previousVoicing: Voicing | undefined,
   harmony: Harmony,
   isVoicingUnlocked: VoicingPredicate,
 ): Suggestion[] {
   const distinctVoicings = Array.from(new Set(harmony.voicings));
   const usedTriads = new Set(reduceToTriads(distinctVoicings).map(encodeTriad));
   const listCandidates = createCandidateLister(harmony, isVoicingUnlocked);
-  const suggestions = suggestNextChords(reduceToTriads(previousVoicings), TRIAD_COUNT).map(
-    (triad) => ({
-      voicing: findNearestVoicing(listCandidates(triad), previousVoicings.at(-1)),
-      isNew: !usedTriads.has(encodeTriad(triad)),
-    }),
-  );
+  const suggestions = rankedTriads.map((triad) => ({
+    voicing: findNearestVoicing(listCandidates(triad), previousVoicing),
+    isNew: !usedTriads.has(encodeTriad(triad)),
+  }));
   const fitsKey = harmony.key
     ? createKeyFitPredicate(distinctVoicings, harmony.key)
     : createKeyFitPredicate([suggestions[0].voicing]);
@@ -129,7 +128,8 @@ export function suggestSongVoicings(
   const previousVoicings = harmony.voicings.slice(0, previousChordCount);
   // The first chord of a song follows its last, as in a loop.
   const contextVoicings = previousVoicings.length > 0 ? previousVoicings : harmony.voicings;
-  const ranking = rankSuggestions(contextVoicings, harmony, isVoicingUnlocked);
+  const triads = suggestNextChords(reduceToTriads(contextVoicings), TRIAD_COUNT);
+  const ranking = createSuggestions(triads, contextVoicings.at(-1), harmony, isVoicingUnlocked);
 
   const suggestions = ranking.slice(0, SUGGESTION_COUNT);
   const bestNewSuggestion = ranking.find(({ isNew }) => isNew);
@@ -142,12 +142,28 @@ export function suggestSongVoicings(
   };
 }
 
+/** Pads are played in any order, so a triad is ranked by the sum of its ranks after each pad. */
+function rankPaletteTriads(padVoicings: readonly Voicing[]): Triad[] {
+  if (padVoicings.length === 0) return suggestNextChords([], TRIAD_COUNT);
+  const rankings = reduceToTriads(padVoicings).map((padTriad) =>
+    suggestNextChords([padTriad], TRIAD_COUNT).map(encodeTriad),
+  );
+  const rankSums = TRIAD_INDEXES.map((triad) =>
+    rankings.reduce((sum, ranking) => sum + ranking.indexOf(triad), 0),
+  );
+  return [...TRIAD_INDEXES]
+    .sort((left, right) => rankSums[left] - rankSums[right])
+    .map(decodeTriad);
+}
+
 /** Suggests five chords that no pad has yet, best first. `padVoicings` are in slot order. */
 export function suggestPaletteVoicings(
   padVoicings: readonly Voicing[],
   isVoicingUnlocked: VoicingPredicate,
 ): Voicing[] {
-  return rankSuggestions(padVoicings, createHarmony(padVoicings), isVoicingUnlocked)
+  const triads = rankPaletteTriads(padVoicings);
+  const harmony = createHarmony(padVoicings);
+  return createSuggestions(triads, padVoicings.at(-1), harmony, isVoicingUnlocked)
     .filter(({ isNew }) => isNew)
     .slice(0, SUGGESTION_COUNT)
     .map(({ voicing }) => voicing);

@@ -91,7 +91,22 @@ describe('suggestSongVoicings', () => {
 describe('suggestPaletteVoicings', () => {
   it('leads with the chords of the key that no pad has', () => {
     const voicings = suggestPaletteVoicings(parseVoicings('C G Am F'), isUnlockedForFree);
-    expect(formatVoicings(voicings.slice(0, 2))).toBe('Em Dm');
+    expect(formatVoicings(voicings.slice(0, 2))).toBe('Dm Em');
+  });
+
+  it('offers B♭ when the pads hold every triad of C major', () => {
+    const voicings = suggestPaletteVoicings(parseVoicings('C G Am F Dm Em'), isUnlockedForFree);
+    expect(voicings.map(({ name }) => name)).toContain('B♭');
+  });
+
+  it('offers the same chords whichever pad is last', () => {
+    expect(suggestPaletteVoicings(parseVoicings('C G Am F Dm Em'), isUnlockedForFree)).toEqual(
+      suggestPaletteVoicings(parseVoicings('C Em Dm F Am G'), isUnlockedForFree),
+    );
+  });
+
+  it('offers the common chords of C major for an empty palette', () => {
+    expect(formatVoicings(suggestPaletteVoicings([], isUnlockedForFree))).toBe('C F G Am Dm');
   });
 
   it('offers a free user five unlocked voicings for any palette', () => {
