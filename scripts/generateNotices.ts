@@ -9,6 +9,7 @@ import {
 import { listRuntimePackages, type RuntimePackage } from './notices/runtimePackages';
 import type { LegalSection } from '../src/screens/legalDocument/legalSection';
 import { TRANSITION_CREDITS } from '../src/seed/chordTransitions';
+import { groupItems } from '../src/utils/groupItems';
 
 const OUTPUT_PATH = 'src/seed/thirdPartyNotices.json';
 const SAMPLE_LICENSE_PATH = 'assets/samples/LICENSE.txt';
@@ -21,12 +22,7 @@ function groupNotices(
   notices: PackageNotice[],
   getKey: (notice: PackageNotice) => string,
 ): PackageNotice[][] {
-  const groupsByKey = new Map<string, PackageNotice[]>();
-  for (const notice of notices) {
-    const key = getKey(notice);
-    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), notice]);
-  }
-  return [...groupsByKey.values()];
+  return [...groupItems(notices, getKey).values()];
 }
 
 /** Equal for licence texts that differ only in case, spacing and punctuation. */
@@ -88,7 +84,7 @@ const sections: LegalSection[] = [
     ],
   },
   ...groupNotices(packageNotices, getTermsKey)
-    .sort((a, b) => b.length - a.length)
+    .sort((left, right) => right.length - left.length)
     .map(createLicenseSection),
 ];
 

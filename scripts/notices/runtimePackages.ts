@@ -47,5 +47,7 @@ export function listRuntimePackages(lockEntries: LockEntries): RuntimePackage[] 
   }
 
   addDependencies('');
-  return [...packagesByDirectory.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  return [...packagesByDirectory.values()].sort((left, right) =>
+    left.name.localeCompare(right.name, 'en'),
+  );
 }

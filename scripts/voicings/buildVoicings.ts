@@ -4,6 +4,7 @@ import { CHORD_TYPES_BY_SUFFIX } from '../../src/music/chords/chordTypes';
 import {
   findOctaveFrom,
   getPitchClassName,
+  MIN_CLOSE_BASS_NOTE,
   PITCH_CLASSES,
   SEMITONES_PER_OCTAVE,
 } from '../../src/music/notes';
@@ -13,8 +14,7 @@ const CREATED_AT = '2027-01-01T00:00:00.000Z';
 const FREE_SHAPE_IDS = ['major-close', 'minor-close'];
 const OPEN_STRING_NOTES = [40, 45, 50, 55, 59, 64];
 
-// The bass lies in the octave from F3 for a one-hand shape, and from G2 for a two-hand shape.
-const MIN_CLOSE_BASS_NOTE = 53;
+/** G2. The lowest note of a shape wider than an octave lies in the octave from this note. */
 const MIN_SPREAD_BASS_NOTE = 43;
 
 function getRootSlug(root: number): string {

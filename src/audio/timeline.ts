@@ -5,8 +5,9 @@ import { getMsPerTick } from '../music/timing';
 import { type Arrangement, type NoteEvent, PARTS, type TickRange } from '../types/arrangement';
 import { listIndexes, listIntegers } from '../utils/numbers';
 import { getEndTick } from '../utils/tickRanges';
+import { MS_PER_MINUTE } from '../utils/time';
 
-export const MAX_FILE_DURATION_MS = 10 * 60_000;
+export const MAX_FILE_DURATION_MS = 10 * MS_PER_MINUTE;
 const MIN_LOOP_DURATION_MS = 60_000;
 /** The longest that a voice sounds after its note ends: a drum hit outlasts every release ramp. */
 export const MAX_TAIL_MS = DRUM_DURATION_MS;

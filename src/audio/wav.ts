@@ -1,6 +1,8 @@
+import { MS_PER_SECOND } from '../utils/time';
+
 /** All audio in the app is mono 16-bit PCM at this rate. */
 export const SAMPLE_RATE_HZ = 32_000;
-export const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
+export const FRAMES_PER_MS = SAMPLE_RATE_HZ / MS_PER_SECOND;
 export const PCM_FULL_SCALE = 32_767;
 
 const HEADER_BYTE_COUNT = 44;

@@ -1,3 +1,5 @@
+import { findLastIndexAtMost } from '../utils/findLastIndexAtMost';
+
 /** Allows 32 insertions at one position before the list is renumbered. */
 const ORDER_STEP = 2 ** 32;
 
@@ -40,7 +42,7 @@ function findLongestAscendingSubsequence(
   const tails: SubsequenceNode[] = [];
   orders.forEach((order, index) => {
     if (order !== undefined) {
-      const tailIndex = findInsertionIndex(tails, order);
+      const tailIndex = findLastIndexAtMost(tails, 'order', order - 1) + 1;
       tails[tailIndex] = { index, order, previous: tails[tailIndex - 1] };
     }
   });
@@ -51,18 +53,4 @@ function findLongestAscendingSubsequence(
     subsequence.push(node);
   }
   return subsequence.reverse();
-}
-
-function findInsertionIndex(tails: readonly SubsequenceNode[], order: number): number {
-  let lowIndex = 0;
-  let highIndex = tails.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (tails[middleIndex].order < order) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { isMidiNote } from '../music/notes';
 import { isDrumPresetId, isStrumFeelId } from '../seed/factoryPresets';
 import {
   CARD_BEATS_RANGE,
@@ -9,7 +10,6 @@ import {
   MAX_SONG_NAME_LENGTH,
   MAX_VOICING_NAME_LENGTH,
   MAX_VOICING_NOTE_COUNT,
-  MIDI_NOTE_RANGE,
   TEMPO_RANGE,
   TIME_SIG_NUM_RANGE,
   VELOCITY_RANGE,
@@ -29,7 +29,7 @@ const MAX_TEXT_CODE_UNIT_COUNT = 10 * MAX_LYRICS_LENGTH;
 const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
 const timestampSchema = z.iso.datetime();
 
-function createIntegerSchema(range: IntegerRange): z.ZodMiniType<number> {
+export function createIntegerSchema(range: IntegerRange): z.ZodMiniType<number> {
   return z.custom<number>(
     (value) => typeof value === 'number' && isIntegerInRange(value, range),
     `Expected an integer in ${range.min}-${range.max}`,
@@ -118,9 +118,6 @@ function isNoteList(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     isIntegerInRange(value.length, { min: 1, max: MAX_VOICING_NOTE_COUNT }) &&
-    value.every(
-      (note, index) =>
-        isIntegerInRange(note, MIDI_NOTE_RANGE) && (index === 0 || note > value[index - 1]),
-    )
+    value.every((note, index) => isMidiNote(note) && (index === 0 || note > value[index - 1]))
   );
 }

@@ -1,4 +1,4 @@
-import { getPitchClass } from '../music/notes';
+import { getPitchClass, normalizeNotes } from '../music/notes';
 import { MAX_VOICING_NOTE_COUNT } from '../types/limits';
 
 /**
@@ -16,7 +16,5 @@ export function reduceNotes(notes: readonly number[]): number[] {
     (isDoubled ? doubledNotes : preferredNotes).push(note);
     pitchClasses.add(getPitchClass(note));
   }
-  return [...preferredNotes, ...doubledNotes]
-    .slice(0, MAX_VOICING_NOTE_COUNT)
-    .sort((first, second) => first - second);
+  return normalizeNotes([...preferredNotes, ...doubledNotes].slice(0, MAX_VOICING_NOTE_COUNT));
 }

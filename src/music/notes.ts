@@ -5,6 +5,8 @@ export const SEMITONES_PER_OCTAVE = 12;
 export const MINOR_THIRD_SEMITONES = 3;
 export const MAJOR_THIRD_SEMITONES = 4;
 export const MIDDLE_C = 60;
+/** F3. The lowest note of a close factory voicing lies in the octave from this note. */
+export const MIN_CLOSE_BASS_NOTE = 53;
 export const PITCH_CLASSES: readonly number[] = listIndexes(SEMITONES_PER_OCTAVE);
 
 const PITCH_CLASS_NAMES = ['C', 'C♯', 'D', 'E♭', 'E', 'F', 'F♯', 'G', 'A♭', 'A', 'B♭', 'B'];

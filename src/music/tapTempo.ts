@@ -1,6 +1,6 @@
-import { getBeatDurationMs } from './timing';
 import { TEMPO_RANGE } from '../types/limits';
 import { clampToRange } from '../utils/numbers';
+import { MS_PER_MINUTE } from '../utils/time';
 
 const MAX_TAP_COUNT = 8;
 /** Longer than one beat at the slowest tempo. */
@@ -17,5 +17,5 @@ export function getTappedTempo(timestampsMs: readonly number[]): number | null {
   const beatCount = timestampsMs.length - 1;
   if (beatCount < 1) return null;
   const beatDurationMs = (timestampsMs[beatCount] - timestampsMs[0]) / beatCount;
-  return clampToRange(Math.round(getBeatDurationMs(1) / beatDurationMs), TEMPO_RANGE);
+  return clampToRange(Math.round(MS_PER_MINUTE / beatDurationMs), TEMPO_RANGE);
 }

@@ -1,11 +1,11 @@
 import type { Meter, Section, Song } from '../types/song';
+import { MS_PER_MINUTE } from '../utils/time';
 
 export const TICKS_PER_QUARTER = 480;
 export const TICKS_PER_EIGHTH = TICKS_PER_QUARTER / 2;
 export const TICKS_PER_SIXTEENTH = TICKS_PER_QUARTER / 4;
 
 const QUARTERS_PER_WHOLE_NOTE = 4;
-const MS_PER_MINUTE = 60_000;
 
 export type SongTiming = Pick<Song, 'tempo' | 'timeSigNum' | 'timeSigDen'>;
 type BeatTempo = Pick<Song, 'tempo' | 'timeSigDen'>;

@@ -4,7 +4,7 @@ import { getNotesKey } from './notes';
 import { toggleNote } from './voicingEdits';
 import { MAX_VOICING_NAME_LENGTH } from '../types/limits';
 import type { Voicing } from '../types/voicing';
-import { appendSuffix } from '../utils/appendSuffix';
+import { appendCopySuffix } from '../utils/appendSuffix';
 
 export interface NoteChange {
   previousNotes: readonly number[];
@@ -76,7 +76,7 @@ export function getDraftName(draft: VoicingDraft, source?: Voicing): string {
 export function getCopyName(draft: VoicingDraft, source?: Voicing): string {
   const name = getDraftName(draft, source).trim();
   const isNameTaken = source !== undefined && !source.isFactory && source.name === name;
-  return isNameTaken ? appendSuffix(name, ' copy', MAX_VOICING_NAME_LENGTH) : name;
+  return isNameTaken ? appendCopySuffix(name, MAX_VOICING_NAME_LENGTH) : name;
 }
 
 export function isDraftUnsaved(draft: VoicingDraft, source?: Voicing): boolean {

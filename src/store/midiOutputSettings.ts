@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { createIntegerSchema } from '../formats/recordSchemas';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { MIDI_CHANNEL_RANGE } from '../types/limits';
 import type { MidiOutput, MidiPort } from '../types/midi';
@@ -13,7 +14,7 @@ const STORAGE_KEY = 'midiOutputs';
 const settingsSchema = z.record(
   z.string(),
   z.object({
-    channel: z.int().check(z.gte(MIDI_CHANNEL_RANGE.min), z.lte(MIDI_CHANNEL_RANGE.max)),
+    channel: createIntegerSchema(MIDI_CHANNEL_RANGE),
     clockOut: z.boolean(),
     enabled: z.boolean(),
   }),

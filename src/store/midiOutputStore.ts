@@ -8,11 +8,11 @@ import {
   type SettingsByOutputId,
   writeOutputSettings,
 } from './midiOutputSettings';
+import { MIDDLE_C } from '../music/notes';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import type { MidiOut } from '../services/midi/midiOut';
 import type { MidiOutput, MidiPort } from '../types/midi';
 
-const TEST_NOTE = 60;
 const TEST_NOTE_VELOCITY = 100;
 const TEST_NOTE_DURATION_MS = 400;
 
@@ -156,8 +156,8 @@ export function createMidiOutputStore({
     const output = findOutput(outputId);
     if (!output) return;
     const destination = { outputId, channel: output.channel };
-    midiOut.noteOn(destination, TEST_NOTE, TEST_NOTE_VELOCITY);
-    midiOut.noteOff(destination, TEST_NOTE, performance.now() + TEST_NOTE_DURATION_MS);
+    midiOut.noteOn(destination, MIDDLE_C, TEST_NOTE_VELOCITY);
+    midiOut.noteOff(destination, MIDDLE_C, performance.now() + TEST_NOTE_DURATION_MS);
   }
 
   return store;

@@ -1,26 +1,23 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createIntegerSchema } from '../formats/recordSchemas';
+import { DEFAULT_TEMPO } from '../music/song/songRecords';
 import { DEFAULT_STRUM_FEEL_ID, isStrumFeelId } from '../seed/factoryPresets';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { THEME_PRESET_IDS } from '../theme/themes';
-import { type IntegerRange, MIDI_OFFSET_MS_RANGE, TEMPO_RANGE } from '../types/limits';
+import { MIDI_OFFSET_MS_RANGE, TEMPO_RANGE } from '../types/limits';
 import { INSTRUMENTS } from '../types/song';
-import { isIntegerInRange } from '../utils/numbers';
 import { parseJson } from '../utils/parseJson';
 
 export const SETTINGS_STORAGE_KEY = 'settings';
-
-function createIntegerSchema(range: IntegerRange): z.ZodMiniNumber<number> {
-  return z.number().check(z.refine((value) => isIntegerInRange(value, range)));
-}
 
 /** A missing or invalid field takes its default without affecting the other fields. */
 const settingsSchema = z.object({
   themePresetId: z.catch(z.enum(THEME_PRESET_IDS), 'default'),
   isHapticsEnabled: z.catch(z.boolean(), true),
   isTourCompleted: z.catch(z.boolean(), false),
-  jamTempo: z.catch(createIntegerSchema(TEMPO_RANGE), 120),
+  jamTempo: z.catch(createIntegerSchema(TEMPO_RANGE), DEFAULT_TEMPO),
   jamStrumFeelId: z.catch(z.string().check(z.refine(isStrumFeelId)), DEFAULT_STRUM_FEEL_ID),
   jamInstrument: z.catch(z.enum(INSTRUMENTS), 'piano'),
   isSustainEnabled: z.catch(z.boolean(), false),

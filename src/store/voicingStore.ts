@@ -12,7 +12,7 @@ import { parseRequiredText } from '../music/song/songLimits';
 import { FACTORY_VOICINGS } from '../seed/factoryVoicings';
 import { MAX_VOICING_NAME_LENGTH } from '../types/limits';
 import type { Voicing, VoicingsById } from '../types/voicing';
-import { appendSuffix } from '../utils/appendSuffix';
+import { appendCopySuffix } from '../utils/appendSuffix';
 import { assertStorableVoicings } from './data/assertStorableSong';
 import type { DataContext } from './data/dataContext';
 import {
@@ -73,7 +73,7 @@ export function createVoicingStore(
       editVoicing(voicingId, (voicing) => ({ ...voicing, name: parseVoicingName(name) })),
     duplicateVoicing: async (voicingId) => {
       const { name, notes } = getCustomVoicing(voicingId);
-      const copyName = appendSuffix(name, ' copy', MAX_VOICING_NAME_LENGTH);
+      const copyName = appendCopySuffix(name, MAX_VOICING_NAME_LENGTH);
       return addVoicing(createCustomVoicing(notes, copyName, getNow()));
     },
     deleteVoicing: async (voicingId) => {

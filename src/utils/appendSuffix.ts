@@ -4,3 +4,7 @@ import { truncateText } from './text';
 export function appendSuffix(text: string, suffix: string, maxLength: number): string {
   return truncateText(text, maxLength - suffix.length) + suffix;
 }
+
+export function appendCopySuffix(name: string, maxLength: number): string {
+  return appendSuffix(name, ' copy', maxLength);
+}

@@ -1,5 +1,4 @@
-const MS_PER_SECOND = 1000;
-const SECONDS_PER_MINUTE = 60;
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from './time';
 
 /** Minutes and whole seconds, rounded down: "1:20". */
 export function formatDuration(durationMs: number): string {

@@ -1,3 +1,4 @@
+import { findLastIndexAtMost } from './findLastIndexAtMost';
 import type { TickRange } from '../types/arrangement';
 
 export function getEndTick({ startTick, durationTicks }: TickRange): number {
@@ -9,20 +10,13 @@ export function findFirstIndexFrom(
   ranges: readonly Pick<TickRange, 'startTick'>[],
   tick: number,
 ): number {
-  let lowIndex = 0;
-  let highIndex = ranges.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (ranges[middleIndex].startTick < tick) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+  return findIndexAtTick(ranges, Math.ceil(tick) - 1) + 1;
 }
 
-/** The index of the last of the ascending `ranges` that starts by the integer `tick`, or -1. */
+/** The index of the last of the ascending `ranges` that starts at or before `tick`, or -1. */
 export function findIndexAtTick(
   ranges: readonly Pick<TickRange, 'startTick'>[],
   tick: number,
 ): number {
-  return findFirstIndexFrom(ranges, tick + 1) - 1;
+  return findLastIndexAtMost(ranges, 'startTick', tick);
 }

@@ -1,4 +1,6 @@
 import { findFreeSlot, isSlotFree } from '../../music/jam/padSlots';
+import { mapSongCards } from '../../music/song/cardEdits';
+import { listSongCards } from '../../music/song/songQueries';
 import type { JamPad } from '../../types/jam';
 import { MAX_PAD_COUNT, MAX_SONG_NAME_LENGTH, MAX_VOICING_NAME_LENGTH } from '../../types/limits';
 import type { ChordCard, Section, Song } from '../../types/song';
@@ -36,7 +38,9 @@ export function planRestore(local: UserData, backup: UserData): RestorePlan {
     maxNameLength: MAX_VOICING_NAME_LENGTH,
     getContentKey: getVoicingContentKey,
   });
-  const remappedSongs = backup.songs.map((song) => remapSong(song, voicings.replacementIds));
+  const remappedSongs = backup.songs.map((song) =>
+    mapSongCards(song, (card) => remapVoicingId(card, voicings.replacementIds)),
+  );
   const songs = mergeRecords(local.songs, remappedSongs, {
     maxNameLength: MAX_SONG_NAME_LENGTH,
     getContentKey: getSongContentKey,
@@ -73,14 +77,6 @@ function listCardContent(card: ChordCard): unknown[] {
   return [card.voicingId, card.beats, card.feelMode, card.strumFeelId, card.velocity];
 }
 
-function remapSong(song: Song, replacementIds: IdMap): Song {
-  const sections = song.sections.map((section) => ({
-    ...section,
-    cards: section.cards.map((card) => remapVoicingId(card, replacementIds)),
-  }));
-  return { ...song, sections };
-}
-
 function remapVoicingId<Item extends ChordCard | JamPad>(item: Item, replacementIds: IdMap): Item {
   const voicingId = item.voicingId && replacementIds.get(item.voicingId);
   return voicingId ? { ...item, voicingId } : item;
@@ -112,7 +108,7 @@ function mergePads(
 function replaceUsedChildIds(songs: readonly Song[], localSongs: readonly Song[]): Song[] {
   const localSections = localSongs.flatMap((song) => song.sections);
   const usedSectionIds = collectIds(localSections);
-  const usedCardIds = collectIds(localSections.flatMap((section) => section.cards));
+  const usedCardIds = collectIds(localSongs.flatMap(listSongCards));
   return songs.map((song) => ({
     ...song,
     sections: replaceUsedIds(song.sections, usedSectionIds).map((section) => ({

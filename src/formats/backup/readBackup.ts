@@ -1,7 +1,9 @@
 import * as z from 'zod/mini';
 
+import { assertBackupSize, BACKUP_FORMAT, BACKUP_VERSION, type UserData } from './backupFormat';
 import { analyzeNotes } from '../../music/chords/analyzeNotes';
 import { assertSongLimits } from '../../music/song/songLimits';
+import { listSongCards } from '../../music/song/songQueries';
 import { FACTORY_VOICINGS } from '../../seed/factoryVoicings';
 import type { Section, Song } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
@@ -17,7 +19,6 @@ import {
   sectionFieldsSchema,
   songFieldsSchema,
 } from '../recordSchemas';
-import { assertBackupSize, BACKUP_FORMAT, BACKUP_VERSION, type UserData } from './backupFormat';
 
 /** Items are parsed one by one, because `z.array` collects an issue for every invalid item. */
 const listSchema = z.custom<unknown[]>(Array.isArray, 'Expected an array');
@@ -104,7 +105,7 @@ function parseSection(json: unknown): Section {
 function assertIntegrity({ voicings, pads, songs }: UserData): void {
   const allVoicings = [...FACTORY_VOICINGS, ...voicings];
   const sections = songs.flatMap((song) => song.sections);
-  const cards = sections.flatMap((section) => section.cards);
+  const cards = songs.flatMap(listSongCards);
   [allVoicings, pads, songs, sections, cards].forEach(assertUniqueIds);
 
   const voicingIds = collectIds(allVoicings);

@@ -1,5 +1,5 @@
 import { listCountedAdjustment } from '../importedFile';
-import { getEndTick, getMeanVelocity } from './noteStatistics';
+import { getMaxEndTick, getMeanVelocity } from './noteStatistics';
 import type { ChordSequence } from './songCandidate';
 import { getMicrosecondsAtTick, type TempoMap } from './tempoMap';
 import type { Timeline } from './timeline';
@@ -18,7 +18,7 @@ export function groupOnsets({ noteTracks, tempoMap, ticksPerBeat }: Timeline): O
   const onsetTicks = groups.map(getOnsetTick);
 
   // Rounding the boundaries instead of the lengths keeps the total length.
-  const boundaryBeats = [...onsetTicks, getEndTick(groups[groups.length - 1])].map((tick) =>
+  const boundaryBeats = [...onsetTicks, getMaxEndTick(groups[groups.length - 1])].map((tick) =>
     Math.round((tick - onsetTicks[0]) / ticksPerBeat),
   );
   const beatCounts = groups.map((_, index) => boundaryBeats[index + 1] - boundaryBeats[index]);

@@ -2,11 +2,11 @@ import type { NoteEvent } from '../../types/arrangement';
 
 // Each function takes at least one note.
 
-export function getStartTick(notes: readonly NoteEvent[]): number {
+export function getMinStartTick(notes: readonly NoteEvent[]): number {
   return notes.reduce((startTick, note) => Math.min(startTick, note.startTick), Infinity);
 }
 
-export function getEndTick(notes: readonly NoteEvent[]): number {
+export function getMaxEndTick(notes: readonly NoteEvent[]): number {
   return notes.reduce((endTick, note) => Math.max(endTick, note.startTick + note.durationTicks), 0);
 }
 

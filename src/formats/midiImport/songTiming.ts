@@ -1,16 +1,12 @@
 import { DEFAULT_MICROSECONDS_PER_QUARTER, listTempos } from './tempoMap';
 import { DEFAULT_METER } from '../../music/song/songRecords';
-import { formatMeter } from '../../music/timing';
+import { formatMeter, type SongTiming } from '../../music/timing';
 import { TEMPO_RANGE, TIME_SIG_NUM_RANGE } from '../../types/limits';
 import type { Meter } from '../../types/song';
 import { clampToRange, listIntegers } from '../../utils/numbers';
 import { type ImportAdjustment, listCountedAdjustment } from '../importedFile';
 import type { MidiEvent } from '../midi/midiFile';
 import { MICROSECONDS_PER_MINUTE } from '../midi/midiFileConstants';
-
-export interface SongTiming extends Meter {
-  tempo: number;
-}
 
 interface TimeSignature {
   numerator: number;

@@ -1,4 +1,4 @@
-import { findLastIndexAtTick } from './findLastIndexAtTick';
+import { findLastIndexAtMost } from '../../utils/findLastIndexAtMost';
 import type { MidiDivision, MidiEvent } from '../midi/midiFile';
 
 /** 120 BPM, which the MIDI standard assumes until the first tempo event. */
@@ -38,7 +38,7 @@ export function createTempoMap(division: MidiDivision, events: readonly MidiEven
 }
 
 export function getMicrosecondsAtTick(tempoMap: TempoMap, tick: number): number {
-  const segment = tempoMap[findLastIndexAtTick(tempoMap, tick)];
+  const segment = tempoMap[findLastIndexAtMost(tempoMap, 'tick', tick)];
   return segment.microseconds + (tick - segment.tick) * segment.microsecondsPerTick;
 }
 

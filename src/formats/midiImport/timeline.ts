@@ -1,7 +1,8 @@
 import { DRUM_CHANNEL } from '../../music/generalMidi';
+import { type SongTiming } from '../../music/timing';
 import { type ImportAdjustment, listCountedAdjustment } from '../importedFile';
 import { ImportError } from '../importError';
-import { adaptSongTiming, type SongTiming } from './songTiming';
+import { adaptSongTiming } from './songTiming';
 import { createTempoMap, getTicksPerQuarter, type TempoMap } from './tempoMap';
 import type { MidiEvent, MidiFile, MidiNote, MidiTrack } from '../midi/midiFile';
 

@@ -1,10 +1,11 @@
+import { getBassLine } from './bassLines';
+import type { TimedCard } from './timeline';
 import type { NoteEvent } from '../../types/arrangement';
 import type { IntegerRange } from '../../types/limits';
 import type { Meter } from '../../types/song';
 import { clampToRange } from '../../utils/numbers';
+import { getEndTick } from '../../utils/tickRanges';
 import { convertMsToTicks, getTicksPerBeat, type SongTiming } from '../timing';
-import { getBassLine } from './bassLines';
-import type { TimedCard } from './timeline';
 
 const NOTE_GAP_MS = 5;
 const VELOCITY_STEP_RANGE: IntegerRange = { min: -10, max: 10 };
@@ -29,7 +30,7 @@ export function arrangeBass(timedCards: readonly TimedCard[], timing: SongTiming
     if (!section.bassEnabled || !voicing) return;
 
     const hitTicks = getHitTicks(timedCard, timing);
-    const cardEndTick = timedCard.startTick + timedCard.durationTicks;
+    const cardEndTick = getEndTick(timedCard);
     const nextVoicing = timedCards[cardIndex + 1]?.voicing ?? null;
     const line = getBassLine(section.bassPattern, voicing, nextVoicing, hitTicks.length);
     hitTicks.forEach((startTick, hitIndex) => {

@@ -1,6 +1,6 @@
 import type { BassPattern } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
-import { getPitchClass, isMidiNote, SEMITONES_PER_OCTAVE } from '../notes';
+import { findOctaveFrom, getPitchClass, isMidiNote, SEMITONES_PER_OCTAVE } from '../notes';
 
 const DIMINISHED_FIFTH_SEMITONES = 6;
 const PERFECT_FIFTH_SEMITONES = 7;
@@ -49,7 +49,7 @@ function getFifthOrOctave(voicing: Voicing): number {
   const fifth = fifths.find((pitchClass) => pitchClasses.includes(pitchClass));
   const bassPitchClass = getPitchClass(bassNote);
   if (fifth === undefined || fifth === bassPitchClass) return bassNote + SEMITONES_PER_OCTAVE;
-  return bassNote + getPitchClass(fifth - bassPitchClass + SEMITONES_PER_OCTAVE);
+  return findOctaveFrom(bassNote, fifth);
 }
 
 /** Moves through the chord tones toward the next bass note, then steps into it. */

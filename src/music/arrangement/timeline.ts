@@ -1,6 +1,7 @@
 import type { TickRange } from '../../types/arrangement';
 import type { ChordCard, Meter, Section } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
+import { getEndTick } from '../../utils/tickRanges';
 import { getCardVoicing } from '../song/songQueries';
 import { getTicksPerBar, getTicksPerBeat } from '../timing';
 
@@ -53,7 +54,7 @@ export function buildTimeline(
 
 function splitIntoBars(range: TickRange, meter: Meter): TickRange[] {
   const ticksPerBar = getTicksPerBar(meter);
-  const endTick = range.startTick + range.durationTicks;
+  const endTick = getEndTick(range);
   const bars: TickRange[] = [];
   for (let startTick = range.startTick; startTick < endTick; startTick += ticksPerBar) {
     bars.push({ startTick, durationTicks: Math.min(ticksPerBar, endTick - startTick) });

@@ -1,5 +1,5 @@
 import { editSection } from './sectionEdits';
-import { type CardLocation, findCardLocation, getSectionIndex } from './songQueries';
+import { type CardLocation, findCardLocation, listCardsBefore } from './songQueries';
 import { applyCardChanges, type CardChanges, type CardSettings, createCard } from './songRecords';
 import type { ChordCard, Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
@@ -18,7 +18,8 @@ export function addCards(
   getSettings: (previousCard: ChordCard | null) => CardSettings,
 ): Song {
   if (newCards.length === 0) return song;
-  const defaults = { beats: song.timeSigNum, ...getSettings(findPreviousCard(song, sectionId)) };
+  const previousCard = listCardsBefore(song, sectionId).at(-1) ?? null;
+  const defaults = { beats: song.timeSigNum, ...getSettings(previousCard) };
   const addedCards = newCards.map((fields) => createCard({ ...defaults, ...fields }));
   return editSection(song, sectionId, ({ cards }) => ({ cards: [...cards, ...addedCards] }));
 }
@@ -74,9 +75,4 @@ function getCardLocation(song: Song, cardId: string): CardLocation {
   const location = findCardLocation(song, cardId);
   if (!location) throw new RangeError(`Unknown cardId "${cardId}" in song ${song.id}`);
   return location;
-}
-
-function findPreviousCard(song: Song, sectionId: string): ChordCard | null {
-  const leadingSections = song.sections.slice(0, getSectionIndex(song, sectionId) + 1);
-  return leadingSections.flatMap(({ cards }) => cards).pop() ?? null;
 }

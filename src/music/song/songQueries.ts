@@ -25,6 +25,13 @@ export function getSectionIndex(song: Song, sectionId: string): number {
   return sectionIndex;
 }
 
+/** The cards that play before `cardIndex` of a section, which defaults to the section's end. */
+export function listCardsBefore(song: Song, sectionId: string, cardIndex?: number): ChordCard[] {
+  const sectionIndex = getSectionIndex(song, sectionId);
+  const earlierCards = listSongCards({ sections: song.sections.slice(0, sectionIndex) });
+  return earlierCards.concat(song.sections[sectionIndex].cards.slice(0, cardIndex));
+}
+
 export function findCardLocation(song: Song, cardId: string): CardLocation | null {
   for (const section of song.sections) {
     const cardIndex = section.cards.findIndex((card) => card.id === cardId);

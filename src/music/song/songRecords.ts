@@ -7,7 +7,7 @@ import {
   VELOCITY_RANGE,
 } from '../../types/limits';
 import type { ChordCard, Meter, Section, SectionKind, Song } from '../../types/song';
-import { appendSuffix } from '../../utils/appendSuffix';
+import { appendCopySuffix, appendSuffix } from '../../utils/appendSuffix';
 import { createId } from '../../utils/createId';
 import { mergeChanges } from '../../utils/immutable';
 
@@ -24,7 +24,6 @@ export const DEFAULT_CARD_SETTINGS: CardSettings = {
   velocity: 90,
 };
 
-const COPY_SUFFIX = ' copy';
 const NUMBER_SUFFIX_PATTERN = / \d+$/;
 
 export function createSong(name: string, now: Date): Song {
@@ -85,7 +84,7 @@ export function duplicateSong(song: Song, now: Date): Song {
   return {
     ...song,
     id: createId(),
-    name: appendSuffix(song.name, COPY_SUFFIX, MAX_SONG_NAME_LENGTH),
+    name: appendCopySuffix(song.name, MAX_SONG_NAME_LENGTH),
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     sections: song.sections.map(copySection),

@@ -1,5 +1,5 @@
 import { mapSongCards } from './cardEdits';
-import { getCardVoicing, getSectionIndex, listSongCards } from './songQueries';
+import { getCardVoicing, listCardsBefore, listSongCards } from './songQueries';
 import type { Song } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
 import { mergeChanges } from '../../utils/immutable';
@@ -19,12 +19,8 @@ export function listSongVoicings(song: Song, voicingsById: VoicingsById): Voicin
 
 /** The number of entries of `listSongVoicings` that play before a position. */
 export function countChordsBefore(song: Song, { sectionId, cardIndex }: CardPosition): number {
-  const sectionIndex = getSectionIndex(song, sectionId);
-  return song.sections
-    .slice(0, sectionIndex)
-    .flatMap(({ cards }) => cards)
-    .concat(song.sections[sectionIndex].cards.slice(0, cardIndex))
-    .filter(({ voicingId }) => voicingId !== null).length;
+  return listCardsBefore(song, sectionId, cardIndex).filter(({ voicingId }) => voicingId !== null)
+    .length;
 }
 
 /** `voicingIds` is parallel to `listSongVoicings`. Unchanged records keep their identity. */

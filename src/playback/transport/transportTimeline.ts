@@ -40,7 +40,7 @@ export function createTransportTimeline(firstSegment: Segment): TransportTimelin
   let segments = [firstSegment];
 
   function getSegment(tick: number): Segment {
-    return segments[Math.max(findIndexAtTick(segments, Math.floor(tick)), 0)];
+    return segments[Math.max(findIndexAtTick(segments, tick), 0)];
   }
 
   function getLastSegment(): Segment {

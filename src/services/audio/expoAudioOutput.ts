@@ -1,8 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 
 import type { AudioOutput, ClipPlayer, ClipPlayerOptions } from './audioOutput';
-
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../../utils/time';
 
 function isAtEnd({ loop, currentTime, duration }: AudioStatus): boolean {
   return !loop && currentTime >= duration;

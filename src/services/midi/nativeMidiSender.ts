@@ -1,12 +1,10 @@
 import type { MidiModule } from './midiModule';
 import type { MidiSender } from './midiOut';
 import { createTimestampConverter } from './timestampConverter';
+import { CONTROL_CHANGE, NOTE_OFF, NOTE_ON } from '../../formats/midi/midiFileConstants';
 import { MIDI_CHANNEL_RANGE } from '../../types/limits';
 import { listIntegers } from '../../utils/numbers';
 
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const CONTROL_CHANGE = 0xb0;
 const SONG_POSITION = 0xf2;
 const TIMING_CLOCK = 0xf8;
 const START = 0xfa;

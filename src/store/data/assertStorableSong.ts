@@ -7,6 +7,7 @@ import {
   songFieldsSchema,
 } from '../../formats/recordSchemas';
 import { assertSongLimits } from '../../music/song/songLimits';
+import { listSongCards } from '../../music/song/songQueries';
 import type { Song } from '../../types/song';
 import type { Voicing, VoicingsById } from '../../types/voicing';
 
@@ -34,8 +35,8 @@ export function assertStorableSong(change: SongChange, voicingsById: VoicingsByI
   }
   if (song.sections.every(({ cards }, index) => cards === previousSections[index]?.cards)) return;
 
-  const cards = song.sections.flatMap((section) => section.cards);
-  const previousCards = previousSections.flatMap((section) => section.cards);
+  const cards = listSongCards(song);
+  const previousCards = listSongCards({ sections: previousSections });
   const newVoicingIds = collectIds(newVoicings);
   assertUniqueIds(cards);
   for (const card of listAddedItems(previousCards, cards)) {

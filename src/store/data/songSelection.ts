@@ -1,4 +1,4 @@
-import { findCardLocation, getSectionIndex } from '../../music/song/songQueries';
+import { findCardLocation, getSectionIndex, listCardsBefore } from '../../music/song/songQueries';
 import { countSectionBeats } from '../../music/timing';
 import type { Song } from '../../types/song';
 
@@ -16,11 +16,9 @@ export interface SongSelection {
 
 export function countBeatsBeforeCursor(song: Song, cursor: SongCursor | null): number {
   if (!cursor) return 0;
-  const sectionIndex = getSectionIndex(song, cursor.sectionId);
-  const { cards } = song.sections[sectionIndex];
+  const { cards } = song.sections[getSectionIndex(song, cursor.sectionId)];
   const cardIndex = cursor.cardId === null ? 0 : cards.findIndex(({ id }) => id === cursor.cardId);
-  const earlierCards = song.sections.slice(0, sectionIndex).flatMap((section) => section.cards);
-  return countSectionBeats({ cards: [...earlierCards, ...cards.slice(0, cardIndex)] });
+  return countSectionBeats({ cards: listCardsBefore(song, cursor.sectionId, cardIndex) });
 }
 
 /** The card on which the cursor is drawn. Null in a section without cards. */

@@ -6,6 +6,7 @@ import {
   selectUnusedVoicingIds,
   type SongReference,
 } from '../../database/voicingRepository';
+import { listSongCards } from '../../music/song/songQueries';
 import type { JamPad } from '../../types/jam';
 import type { Song } from '../../types/song';
 
@@ -60,5 +61,5 @@ export function collectDraftVoicingIds(context: DataContext): Set<string> {
 }
 
 export function listVoicingIds(song: Song): string[] {
-  return song.sections.flatMap((section) => section.cards.flatMap((card) => card.voicingId ?? []));
+  return listSongCards(song).flatMap((card) => card.voicingId ?? []);
 }

@@ -1,7 +1,7 @@
 import { estimateBeatPhases } from './beatPhases';
+import { findLastIndexAtMost } from '../../../utils/findLastIndexAtMost';
 import type { MidiNote } from '../../midi/midiFile';
-import { findLastIndexAtTick } from '../findLastIndexAtTick';
-import { getEndTick } from '../noteStatistics';
+import { getMaxEndTick } from '../noteStatistics';
 
 /** A note this early or late still belongs to the nearest beat. */
 const TIMING_TOLERANCE_BEATS = 1 / 8;
@@ -22,7 +22,7 @@ export interface BeatGrid {
 /** Aligns the grid to the notes, because a recorded take starts off the file's beats and drifts. */
 export function createBeatGrid(notes: readonly MidiNote[], ticksPerBeat: number): BeatGrid {
   const phases = estimateBeatPhases(notes, ticksPerBeat);
-  const endTick = getEndTick(notes) - TIMING_TOLERANCE_BEATS * ticksPerBeat;
+  const endTick = getMaxEndTick(notes) - TIMING_TOLERANCE_BEATS * ticksPerBeat;
   const beatTicks: number[] = [];
   const segments: GridSegment[] = [];
 
@@ -42,7 +42,7 @@ export function createBeatGrid(notes: readonly MidiNote[], ticksPerBeat: number)
 
 /** Returns the fractional number of beats from the start of the grid to `tick`. */
 export function getBeatPosition({ segments, ticksPerBeat }: BeatGrid, tick: number): number {
-  const segment = segments[Math.max(0, findLastIndexAtTick(segments, tick))];
+  const segment = segments[Math.max(0, findLastIndexAtMost(segments, 'tick', tick))];
   return segment.beatIndex + (tick - segment.tick) / ticksPerBeat;
 }
 

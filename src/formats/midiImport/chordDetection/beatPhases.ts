@@ -2,7 +2,7 @@ import { findBestPath } from './findBestPath';
 import { SEMITONES_PER_OCTAVE } from '../../../music/notes';
 import { listIndexes } from '../../../utils/numbers';
 import type { MidiNote } from '../../midi/midiFile';
-import { getEndTick, getStartTick } from '../noteStatistics';
+import { getMaxEndTick, getMinStartTick } from '../noteStatistics';
 
 const PHASE_BIN_COUNT = 48;
 /** Onsets this many bins from a phase still support it, which absorbs human timing. */
@@ -22,7 +22,7 @@ export interface BeatPhase {
 
 /** Finds where long and low notes, which mark beats, start. The result ascends by `tick`. */
 export function estimateBeatPhases(notes: readonly MidiNote[], ticksPerBeat: number): BeatPhase[] {
-  const startTick = getStartTick(notes);
+  const startTick = getMinStartTick(notes);
   const windows = measureAccents(notes, startTick, ticksPerBeat);
   // In a sequenced file, a passage off the beats is syncopation and not drift.
   if (isOnFileGrid(windows)) return [{ tick: startTick, phase: 0 }];
@@ -42,7 +42,7 @@ function measureAccents(
   ticksPerBeat: number,
 ): number[][] {
   const windowTicks = WINDOW_BEATS * ticksPerBeat;
-  const windowCount = Math.floor((getEndTick(notes) - startTick) / windowTicks) + 1;
+  const windowCount = Math.floor((getMaxEndTick(notes) - startTick) / windowTicks) + 1;
   const windows = listIndexes(windowCount).map(() => new Array<number>(PHASE_BIN_COUNT).fill(0));
   for (const { startTick: onsetTick, durationTicks, note } of notes) {
     const accents = windows[Math.floor((onsetTick - startTick) / windowTicks)];

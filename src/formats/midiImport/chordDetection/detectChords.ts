@@ -2,7 +2,7 @@ import { DEFAULT_CARD_SETTINGS } from '../../../music/song/songRecords';
 import { MAX_CARD_COUNT } from '../../../types/limits';
 import { listIndexes } from '../../../utils/numbers';
 import type { MidiNote } from '../../midi/midiFile';
-import { getEndTick, getMeanVelocity, getStartTick } from '../noteStatistics';
+import { getMaxEndTick, getMeanVelocity, getMinStartTick } from '../noteStatistics';
 import { type ChordSequence, countCards, createCardLimitError } from '../songCandidate';
 import type { Timeline } from '../timeline';
 import { type BeatGrid, createBeatGrid, getBeatIndex } from './beatGrid';
@@ -20,7 +20,7 @@ const MIN_FULL_SONG_CHORD_COUNT = 16;
 export function detectChords(timeline: Timeline): ChordSequence {
   const noteTracks = listTonalTracks(timeline);
   const notes = noteTracks.flat();
-  const durationTicks = getEndTick(notes) - getStartTick(notes);
+  const durationTicks = getMaxEndTick(notes) - getMinStartTick(notes);
   // Checked first, because the analysis allocates memory for every beat.
   const minCardCount = countCards({ beats: durationTicks / timeline.ticksPerBeat });
   if (minCardCount > MAX_CARD_COUNT) throw createCardLimitError(minCardCount);

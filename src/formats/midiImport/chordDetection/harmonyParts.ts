@@ -1,5 +1,7 @@
+import { findLastIndexAtMost } from '../../../utils/findLastIndexAtMost';
+import { groupItems } from '../../../utils/groupItems';
+import { getEndTick } from '../../../utils/tickRanges';
 import type { MidiEvent, MidiNote } from '../../midi/midiFile';
-import { findLastIndexAtTick } from '../findLastIndexAtTick';
 import type { Timeline } from '../timeline';
 
 /** A pedalled note has decayed after this long, even when the pedal never lifts. */
@@ -17,15 +19,18 @@ export interface HarmonyPart {
 }
 
 export function listHarmonyParts({ noteTracks, events, ticksPerQuarter }: Timeline): HarmonyPart[] {
-  const pedalChangesByChannel = groupByChannel(listPedalChanges(events));
+  const pedalChangesByChannel = groupItems(listPedalChanges(events), (event) => event.channel);
   const maxSustainTicks = MAX_SUSTAIN_QUARTERS * ticksPerQuarter;
 
   const parts = noteTracks.flatMap((trackNotes) =>
-    Array.from(groupByChannel(trackNotes), ([channel, channelNotes]) => {
-      const pedalChanges = pedalChangesByChannel.get(channel) ?? [];
-      const notes = channelNotes.map((note) => sustainNote(note, pedalChanges, maxSustainTicks));
-      return { notes, weight: getPartWeight(notes) };
-    }),
+    Array.from(
+      groupItems(trackNotes, (note) => note.channel),
+      ([channel, channelNotes]) => {
+        const pedalChanges = pedalChangesByChannel.get(channel) ?? [];
+        const notes = channelNotes.map((note) => sustainNote(note, pedalChanges, maxSustainTicks));
+        return { notes, weight: getPartWeight(notes) };
+      },
+    ),
   );
   // In a choir every part is a single line, and together they are the chords.
   const maxWeight = parts.reduce((maximum, { weight }) => Math.max(maximum, weight), 0);
@@ -51,7 +56,7 @@ function sustainNote(
   maxSustainTicks: number,
 ): MidiNote {
   // A pedal that goes down on the tick of the note-off belongs to the next chord.
-  const changeIndex = findLastIndexAtTick(pedalChanges, note.startTick + note.durationTicks - 1);
+  const changeIndex = findLastIndexAtMost(pedalChanges, 'tick', getEndTick(note) - 1);
   const isPedalDown = changeIndex >= 0 && pedalChanges[changeIndex].isDown;
   if (!isPedalDown || note.durationTicks >= maxSustainTicks) return note;
 
@@ -72,19 +77,4 @@ function getPartWeight(notes: readonly MidiNote[]): number {
   }
   const meanPolyphony = soundingTicks > 0 ? totalNoteTicks / soundingTicks : 1;
   return MELODY_WEIGHT + (1 - MELODY_WEIGHT) * Math.min(1, meanPolyphony - 1);
-}
-
-function groupByChannel<Item extends { channel: number }>(
-  items: readonly Item[],
-): Map<number, Item[]> {
-  const itemsByChannel = new Map<number, Item[]>();
-  for (const item of items) {
-    const channelItems = itemsByChannel.get(item.channel);
-    if (channelItems) {
-      channelItems.push(item);
-    } else {
-      itemsByChannel.set(item.channel, [item]);
-    }
-  }
-  return itemsByChannel;
 }

@@ -1,8 +1,11 @@
 import type { BeatProfile } from './beatProfiles';
-import { getPitchClass, PITCH_CLASSES } from '../../../music/notes';
+import {
+  findOctaveFrom,
+  getPitchClass,
+  MIN_CLOSE_BASS_NOTE,
+  PITCH_CLASSES,
+} from '../../../music/notes';
 
-/** The library's close voicings have their roots in the octave from this note. */
-const LOWEST_ROOT_NOTE = 53;
 /** A seventh is added when it sounds at least this much, relative to the triad's average tone. */
 const MIN_SEVENTH_RATIO = 0.6;
 const DIMINISHED_PENALTY = 0.3;
@@ -54,6 +57,6 @@ export function voiceTriad(triad: TriadTemplate, profiles: readonly BeatProfile[
     .sort((first, second) => sumChroma(second) - sumChroma(first))
     .slice(0, 1);
 
-  const rootNote = LOWEST_ROOT_NOTE + getPitchClass(triad.root - LOWEST_ROOT_NOTE);
+  const rootNote = findOctaveFrom(MIN_CLOSE_BASS_NOTE, triad.root);
   return [0, third, fifth, ...addedIntervals].map((interval) => rootNote + interval);
 }
