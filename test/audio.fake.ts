@@ -16,7 +16,7 @@ const jestClock: Clock = {
 };
 
 /** The real mixer, samples and Synth over in-memory files and fake players. */
-export interface FakeAudio extends AudioServices {
+interface FakeAudio extends AudioServices {
   /** Tests assign these to change how the device behaves. */
   readonly device: {
     loadDurationMs: number;

@@ -2,7 +2,7 @@ import type { ClipPlayer, ClipPlayerOptions } from '../src/services/audio/audioO
 import type { CancelTimer, Clock } from '../src/services/audio/clock';
 
 /** One `play` call. */
-export interface ClipStart {
+interface ClipStart {
   /** When the sound began: the call's time plus any buffering and the start latency. */
   timeMs: number;
   positionMs: number;

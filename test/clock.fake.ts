@@ -19,7 +19,7 @@ export interface FakeClock extends Clock {
   /** Runs the due tasks in order, and the promise callbacks after each. */
   advanceTime(durationMs: number): Promise<void>;
   /** Blocks the JavaScript thread: time passes and no task runs. */
-  stallFor(durationMs: number): void;
+  blockThread(durationMs: number): void;
   /** Models Android's background, where timeouts and frames stop. */
   setTimersSuspended(areSuspended: boolean): void;
   countPendingTasks(): number;
@@ -60,7 +60,7 @@ export function createFakeClock(): FakeClock {
       }
       timeMs = endTimeMs;
     },
-    stallFor(durationMs) {
+    blockThread(durationMs) {
       timeMs += durationMs;
     },
     setTimersSuspended(areSuspended) {

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { SqlDatabase, SqlValue } from '../src/database/sqlDatabase';
 
-export interface RecordedStatement {
+interface RecordedStatement {
   sql: string;
   /** Rows inserted, updated or deleted, including those of cascades. */
   changedRowCount: number;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { measureChordAgreement } from './chordAgreement';
 import { importCorpusCards, readExpectedResults } from './expectedResults';
 import { readMidiFile } from '../../src/formats/midi/readMidiFile';
-import { createTimeline } from '../../src/formats/midiImport/timeline';
+import { createImportTimeline } from '../../src/formats/midiImport/timeline';
 
 const MIN_MEAN_AGREEMENT = 0.94;
 const MAX_MEDIAN_CARD_COUNT = 150;
@@ -38,7 +38,7 @@ export function checkChordDetection(corpusDirectory: string): string[] {
 
 function measureSong(filePath: string): { agreement: number; cardCount: number } {
   const cards = importCorpusCards(filePath, 'detectChords');
-  const timeline = createTimeline(readMidiFile(readFileSync(filePath)));
+  const timeline = createImportTimeline(readMidiFile(readFileSync(filePath)));
   const labelText = readFileSync(filePath.replace(/\.mid$/, '.chord_midi.txt'), 'utf8');
   const agreement = measureChordAgreement(cards, timeline, labelText);
   console.log(

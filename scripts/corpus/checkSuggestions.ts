@@ -17,7 +17,7 @@ import {
 
 const FOLD_COUNT = 5;
 const SUGGESTION_COUNT = 3;
-const OPENING_CHORD_COUNT = 8;
+const PREFIX_CHORD_COUNT = 8;
 const INTRO_LABEL_PATTERN = /intro|fadein/;
 
 /** Whether each predictor was correct on one test case. */
@@ -37,7 +37,7 @@ interface Metric {
   name: string;
   baselineName: string;
   /** Reported, but not a failure when missed. */
-  aimPercent: number;
+  targetPercent: number;
   /** The check fails unless the model exceeds the baseline by more than this. */
   minMarginPoints: number;
   selectOutcomes: (outcomes: SongOutcomes) => Outcome[];
@@ -47,28 +47,28 @@ const METRICS: Metric[] = [
   {
     name: 'Top-3 next chord, first eight chords',
     baselineName: 'fixed in-key list',
-    aimPercent: 80,
+    targetPercent: 80,
     minMarginPoints: 10,
-    selectOutcomes: ({ nextChords }) => nextChords.slice(0, OPENING_CHORD_COUNT - 1),
+    selectOutcomes: ({ nextChords }) => nextChords.slice(0, PREFIX_CHORD_COUNT - 1),
   },
   {
     name: 'Top-3 next chord, whole songs',
     baselineName: 'fixed in-key list',
-    aimPercent: 93,
+    targetPercent: 93,
     minMarginPoints: 25,
     selectOutcomes: ({ nextChords }) => nextChords,
   },
   {
     name: 'Tonic from the first eight chords',
     baselineName: "first chord's root",
-    aimPercent: 85,
+    targetPercent: 85,
     minMarginPoints: 0,
     selectOutcomes: ({ tonic }) => [tonic],
   },
   {
     name: 'Tonic from the first eight chords after the intro',
     baselineName: "first chord's root",
-    aimPercent: 85,
+    targetPercent: 85,
     minMarginPoints: 0,
     selectOutcomes: ({ tonicAfterIntro }) => [tonicAfterIntro],
   },
@@ -88,7 +88,7 @@ function evaluateTonic(
   tonic: number,
   model: TransitionModel,
 ): Outcome {
-  const progression = classifySections(sections).slice(0, OPENING_CHORD_COUNT);
+  const progression = classifySections(sections).slice(0, PREFIX_CHORD_COUNT);
   return {
     model: predictTonic(progression, model.tonic) === tonic,
     baseline: progression[0].root === tonic,
@@ -133,13 +133,13 @@ function getAccuracyPercent(outcomes: readonly Outcome[], predictor: keyof Outco
 }
 
 function checkMetric(metric: Metric, outcomes: readonly Outcome[]): string[] {
-  const { name, baselineName, aimPercent, minMarginPoints } = metric;
+  const { name, baselineName, targetPercent, minMarginPoints } = metric;
   const modelPercent = getAccuracyPercent(outcomes, 'model');
   const baselinePercent = getAccuracyPercent(outcomes, 'baseline');
-  const aimStatus = modelPercent >= aimPercent ? 'met' : 'not met';
+  const targetStatus = modelPercent >= targetPercent ? 'met' : 'not met';
   console.log(
     `  ${name}: ${modelPercent.toFixed(1)}% of ${outcomes.length} ` +
-      `(${baselineName} ${baselinePercent.toFixed(1)}%; aim ${aimPercent}% ${aimStatus})`,
+      `(${baselineName} ${baselinePercent.toFixed(1)}%; target ${targetPercent}% ${targetStatus})`,
   );
   return modelPercent - baselinePercent > minMarginPoints
     ? []

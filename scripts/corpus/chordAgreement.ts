@@ -2,7 +2,7 @@ import { Note } from 'tonal';
 
 import type { ImportedCard } from '../../src/formats/importedFile';
 import { getMicrosecondsAtTick } from '../../src/formats/midiImport/tempoMap';
-import type { Timeline } from '../../src/formats/midiImport/timeline';
+import type { ImportTimeline } from '../../src/formats/midiImport/timeline';
 import { getPitchClass } from '../../src/music/notes';
 
 /** The major and minor triads, with the sixth and seventh chords built on them. */
@@ -30,7 +30,7 @@ interface TimedChord {
  */
 export function measureChordAgreement(
   cards: readonly ImportedCard[],
-  timeline: Timeline,
+  timeline: ImportTimeline,
   labelText: string,
 ): number {
   const detectedChords = cards.map((card, index) => {
@@ -71,7 +71,11 @@ function parseLabels(labelText: string): TimedChord[] {
     });
 }
 
-function getTimedChord(card: ImportedCard, endTick: number, { tempoMap }: Timeline): TimedChord {
+function getTimedChord(
+  card: ImportedCard,
+  endTick: number,
+  { tempoMap }: ImportTimeline,
+): TimedChord {
   const [startSeconds, endSeconds] = [card.sourceTick, endTick].map(
     (tick) => getMicrosecondsAtTick(tempoMap, tick) / 1e6,
   );

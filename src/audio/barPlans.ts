@@ -1,4 +1,4 @@
-import { MAX_TAIL_MS, type Timeline, type TimelineNote } from './timeline';
+import { MAX_TAIL_MS, type AudioTimeline, type TimelineNote } from './timeline';
 import { getVoiceFrameCount, type Voice } from './voices';
 import { FRAMES_PER_MS } from './wav';
 import { getEndTick } from '../utils/tickRanges';
@@ -12,11 +12,11 @@ export interface BarPlan {
   outputFrameCount: number;
 }
 
-export function getFrameAtTick(timeline: Timeline, tick: number): number {
+export function getFrameAtTick(timeline: AudioTimeline, tick: number): number {
   return Math.round(tick * timeline.msPerTick * FRAMES_PER_MS);
 }
 
-function createVoice(timeline: Timeline, event: TimelineNote, barStartTick: number): Voice {
+function createVoice(timeline: AudioTimeline, event: TimelineNote, barStartTick: number): Voice {
   return {
     setName: event.setName,
     note: event.note,
@@ -27,7 +27,7 @@ function createVoice(timeline: Timeline, event: TimelineNote, barStartTick: numb
 }
 
 /** Yields each bar with the voices that can overlap it, in one pass over the notes. */
-export function* planBars(timeline: Timeline): Generator<BarPlan> {
+export function* planBars(timeline: AudioTimeline): Generator<BarPlan> {
   const { notes, msPerTick } = timeline;
   let activeNotes: TimelineNote[] = [];
   let noteIndex = 0;

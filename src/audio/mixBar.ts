@@ -75,11 +75,11 @@ async function mixSegment(
 
 /** Crossfades the end of `pcm`, in place, into the pre-roll of the audio that follows it. */
 export function crossfadeIntoPreRoll(pcm: Int16Array, preRoll: Int16Array): void {
-  const ending = pcm.subarray(-preRoll.length);
-  const frameCount = ending.length;
+  const fadeRegion = pcm.subarray(-preRoll.length);
+  const frameCount = fadeRegion.length;
   const target = preRoll.subarray(-frameCount);
   for (let frame = 0; frame < frameCount; frame++) {
-    ending[frame] += ((target[frame] - ending[frame]) * (frame + 1)) / frameCount;
+    fadeRegion[frame] += ((target[frame] - fadeRegion[frame]) * (frame + 1)) / frameCount;
   }
 }
 

@@ -18,7 +18,7 @@ export interface MixerDependencies {
 }
 
 /** `chunks` is the header, one chunk per bar and, unless the clip loops, the last release tails. */
-export interface SongClip extends WavClip {
+interface SongClip extends WavClip {
   /** The ticks of one pass. The file's first frame is `range.startTick`. */
   range: TickRange;
   /** The 10-minute file limit ended `range` early, on a bar line. Such a clip is never a loop. */

@@ -22,14 +22,14 @@ function decimateByTwo(source: Int16Array): Int16Array {
 }
 
 /** Fills `output` from `startFrame` with `source` played at `rate`, linearly interpolated. */
-function resampleInto(
+function resamplePcm(
   output: Int16Array,
   startFrame: number,
   source: Int16Array,
   rate: number,
 ): void {
   if (rate > MAX_UNFILTERED_RATE) {
-    resampleInto(output, startFrame, decimateByTwo(source), rate / 2);
+    resamplePcm(output, startFrame, decimateByTwo(source), rate / 2);
     return;
   }
   const endFrame = output.length;
@@ -63,7 +63,7 @@ export function getPitchedPcm(
 
   const pcm = new Int16Array(frameCount);
   pcm.set(cachedPcm);
-  resampleInto(pcm, cachedPcm.length, sample.pcm, rate);
+  resamplePcm(pcm, cachedPcm.length, sample.pcm, rate);
   noteCache.set(key, pcm);
   return pcm;
 }

@@ -9,7 +9,7 @@ export interface SampleLoader {
   loadSampleBytes(sampleName: string): Promise<Uint8Array>;
 }
 
-export interface SampleManifestEntry {
+interface SampleManifestEntry {
   name: string;
   note: number;
   /** Measured deviation of the recording from the equal-tempered pitch of `note`. */

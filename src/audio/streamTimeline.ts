@@ -1,6 +1,6 @@
 import { getFrameAtTick, planBars } from './barPlans';
 import { type BarContext, crossfadeIntoPreRoll, mixBar, type MixedBar } from './mixBar';
-import type { Timeline } from './timeline';
+import type { AudioTimeline } from './timeline';
 import { createWavHeader, getPcmBytes } from './wav';
 
 export type ChunkWriter = (chunk: Uint8Array) => void | Promise<void>;
@@ -14,7 +14,7 @@ export interface RenderOptions {
 
 /** Writes a WAV header and one chunk per bar. Resolves with false if `options.signal` aborts. */
 export async function streamTimeline(
-  timeline: Timeline,
+  timeline: AudioTimeline,
   writeChunk: ChunkWriter,
   context: BarContext,
   { signal, onProgress }: RenderOptions = {},

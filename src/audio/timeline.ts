@@ -7,7 +7,7 @@ import { listIndexes, listIntegers } from '../utils/numbers';
 import { getEndTick } from '../utils/tickRanges';
 import { MS_PER_MINUTE } from '../utils/time';
 
-export const MAX_FILE_DURATION_MS = 10 * MS_PER_MINUTE;
+const MAX_FILE_DURATION_MS = 10 * MS_PER_MINUTE;
 const MIN_LOOP_DURATION_MS = 60_000;
 /** The longest that a voice sounds after its note ends: a drum hit outlasts every release ramp. */
 export const MAX_TAIL_MS = DRUM_DURATION_MS;
@@ -17,7 +17,7 @@ export interface TimelineNote extends NoteEvent {
 }
 
 /** The contents of one audio file. Tick 0 is its first frame. */
-export interface Timeline {
+export interface AudioTimeline {
   msPerTick: number;
   /** Contiguous from tick 0. */
   bars: TickRange[];
@@ -33,7 +33,7 @@ function shiftRanges<Range extends TickRange>(ranges: Range[], tickOffset: numbe
 }
 
 /** Bars are cut at both ends of `range`, and notes at its end. */
-function sliceArrangement(arrangement: Arrangement, range: TickRange): Timeline {
+function sliceArrangement(arrangement: Arrangement, range: TickRange): AudioTimeline {
   const endTick = getEndTick(range);
   const isInRange = (other: TickRange): boolean =>
     other.startTick < endTick && getEndTick(other) > range.startTick;
@@ -73,7 +73,7 @@ export function limitToFileDuration(arrangement: Arrangement, range: TickRange):
 }
 
 /** One pass of `range`, then an extra bar for the last release tails and any padding. */
-export function createSongTimeline(arrangement: Arrangement, range: TickRange): Timeline {
+export function createSongTimeline(arrangement: Arrangement, range: TickRange): AudioTimeline {
   const pass = sliceArrangement(arrangement, range);
   const paddingMs = MIN_FILE_DURATION_MS - pass.durationTicks * pass.msPerTick;
   const tailBar = {
@@ -84,7 +84,7 @@ export function createSongTimeline(arrangement: Arrangement, range: TickRange): 
 }
 
 /** Whole passes of `range`. Passes before tick 0 supply the tails that wrap around. */
-export function createLoopTimeline(arrangement: Arrangement, range: TickRange): Timeline {
+export function createLoopTimeline(arrangement: Arrangement, range: TickRange): AudioTimeline {
   if (range.durationTicks <= 0) {
     throw new RangeError(`Loop durationTicks must be positive, received ${range.durationTicks}`);
   }

@@ -1,5 +1,5 @@
 import type { SqlDatabase, SqlValue } from './sqlDatabase';
-import { toStorageError } from './storageError';
+import { wrapStorageError } from './storageError';
 
 export type DatabaseTask<Result> = (connection: SqlDatabase) => Promise<Result>;
 
@@ -66,5 +66,5 @@ function wrapStatementErrors(sqlDatabase: SqlDatabase): SqlDatabase {
 }
 
 function throwStatementError(cause: unknown): never {
-  throw toStorageError(cause, 'statementFailed');
+  throw wrapStorageError(cause, 'statementFailed');
 }

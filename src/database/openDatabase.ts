@@ -1,7 +1,7 @@
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 import type { OpenSqlDatabase, SqlDatabase } from './sqlDatabase';
-import { StorageError, toStorageError } from './storageError';
+import { StorageError, wrapStorageError } from './storageError';
 import { registerFactoryVoicings } from './voicingRepository';
 
 const databasesByConnection = new WeakMap<SqlDatabase, Database>();
@@ -26,7 +26,7 @@ export async function openDatabase(openSqlDatabase: OpenSqlDatabase): Promise<Da
     return database;
   } catch (error) {
     const isNewerVersion = error instanceof StorageError && error.code === 'newerVersion';
-    throw isNewerVersion ? error : toStorageError(error, 'cannotOpen');
+    throw isNewerVersion ? error : wrapStorageError(error, 'cannotOpen');
   }
 }
 

@@ -1,8 +1,8 @@
 import {
   CHORD_CARDS,
   SECTIONS,
-  toCardRow,
-  toSectionRow,
+  createCardRow,
+  createSectionRow,
   type CardRow,
   type SectionRow,
   type StoredSong,
@@ -18,7 +18,7 @@ interface SongDiff {
   deletedCardIds: string[];
 }
 
-interface Identified {
+interface RecordWithId {
   id: string;
 }
 
@@ -28,21 +28,21 @@ interface ChildList<Item, Row> {
   items: readonly Item[];
   storedItems: readonly Item[];
   storedOrders: ReadonlyMap<string, number>;
-  toRow: (item: Item, order: number) => Row;
+  createRow: (item: Item, order: number) => Row;
 }
 
 /** Lists the section and card rows to write and delete so that `stored` becomes `song`. */
 export function diffSong(stored: StoredSong, song: Song): SongDiff {
   const storedSections = stored.song.sections;
-  const sectionsBefore = findSectionsWithOtherCards(storedSections, song.sections);
-  const sectionsAfter = findSectionsWithOtherCards(song.sections, storedSections);
+  const sectionsBefore = listSectionsWithChangedCards(storedSections, song.sections);
+  const sectionsAfter = listSectionsWithChangedCards(song.sections, storedSections);
   return {
     sectionRows: listChangedRows({
       table: SECTIONS,
       items: song.sections,
       storedItems: storedSections,
       storedOrders: stored.sectionOrders,
-      toRow: (section, order) => toSectionRow(section, song.id, order),
+      createRow: (section, order) => createSectionRow(section, song.id, order),
     }),
     cardRows: sectionsAfter.flatMap((section) =>
       listChangedRows({
@@ -50,7 +50,7 @@ export function diffSong(stored: StoredSong, song: Song): SongDiff {
         items: section.cards,
         storedItems: sectionsBefore.find(({ id }) => id === section.id)?.cards ?? [],
         storedOrders: stored.cardOrders,
-        toRow: (card, order) => toCardRow(card, section.id, order),
+        createRow: (card, order) => createCardRow(card, section.id, order),
       }),
     ),
     deletedSectionIds: listDeletedIds(storedSections, song.sections),
@@ -61,7 +61,7 @@ export function diffSong(stored: StoredSong, song: Song): SongDiff {
   };
 }
 
-function findSectionsWithOtherCards(
+function listSectionsWithChangedCards(
   sections: readonly Section[],
   otherSections: readonly Section[],
 ): Section[] {
@@ -69,8 +69,8 @@ function findSectionsWithOtherCards(
   return sections.filter(({ id, cards }) => cards !== otherCardsBySectionId.get(id));
 }
 
-function listChangedRows<Item extends Identified, Row>(list: ChildList<Item, Row>): Row[] {
-  const { table, items, toRow } = list;
+function listChangedRows<Item extends RecordWithId, Row>(list: ChildList<Item, Row>): Row[] {
+  const { table, items, createRow } = list;
   const storedItemsById = new Map(list.storedItems.map((item) => [item.id, item]));
   const storedOrders = items.map(({ id }) =>
     storedItemsById.has(id) ? list.storedOrders.get(id) : undefined,
@@ -83,11 +83,14 @@ function listChangedRows<Item extends Identified, Row>(list: ChildList<Item, Row
     if (!storedItem || order !== storedOrders[index]) {
       return false;
     }
-    return item === storedItem || areRowsEqual(table, toRow(item, order), toRow(storedItem, order));
+    return (
+      item === storedItem ||
+      areRowsEqual(table, createRow(item, order), createRow(storedItem, order))
+    );
   }
 
   return items.flatMap((item, index) =>
-    isItemStored(item, index) ? [] : [toRow(item, orders[index])],
+    isItemStored(item, index) ? [] : [createRow(item, orders[index])],
   );
 }
 
@@ -96,8 +99,8 @@ function areRowsEqual<Row>(table: Table<Row>, first: Row, second: Row): boolean 
 }
 
 function listDeletedIds(
-  storedItems: readonly Identified[],
-  items: readonly Identified[],
+  storedItems: readonly RecordWithId[],
+  items: readonly RecordWithId[],
 ): string[] {
   const remainingIds = new Set(items.map((item) => item.id));
   return storedItems.map((item) => item.id).filter((id) => !remainingIds.has(id));

@@ -4,7 +4,7 @@ import {
   CHORD_CARDS,
   SECTIONS,
   SONGS,
-  toSongRow,
+  createSongRow,
   type CardRow,
   type SectionRow,
   type SongRow,
@@ -74,7 +74,7 @@ export async function insertSongs(connection: SqlDatabase, songs: readonly Song[
   const diffs = songs.map((song) => diffSong(createEmptyBaseline(song), song));
   const sectionRows = diffs.flatMap((diff) => diff.sectionRows);
   const cardRows = diffs.flatMap((diff) => diff.cardRows);
-  await insertRows(connection, SONGS, songs.map(toSongRow));
+  await insertRows(connection, SONGS, songs.map(createSongRow));
   await insertRows(connection, SECTIONS, sectionRows);
   await insertRows(connection, CHORD_CARDS, cardRows);
 }
@@ -86,7 +86,7 @@ export async function updateSong(
   song: Song,
 ): Promise<StoredSong> {
   const diff = diffSong(stored, song);
-  await upsertRows(connection, SONGS, [toSongRow(song)]);
+  await upsertRows(connection, SONGS, [createSongRow(song)]);
   await writeChildRows(connection, SECTIONS, diff.sectionRows, stored.sectionOrders);
   await writeChildRows(connection, CHORD_CARDS, diff.cardRows, stored.cardOrders);
   await deleteRows(connection, CHORD_CARDS, diff.deletedCardIds);

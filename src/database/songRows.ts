@@ -1,6 +1,6 @@
 import type { Table } from './table';
 import type { ChordCard, Section, Song } from '../types/song';
-import { toStorableText } from '../utils/storableText';
+import { sanitizeText } from '../utils/sanitizeText';
 
 export type SongRow = Omit<Song, 'sections'>;
 export type SectionRow = Omit<Section, 'cards' | 'bassEnabled'> & {
@@ -60,22 +60,22 @@ export const CHORD_CARDS: Table<CardRow> = {
   ],
 };
 
-export function toSongRow(song: Song): SongRow {
-  return { ...song, name: toStorableText(song.name) };
+export function createSongRow(song: Song): SongRow {
+  return { ...song, name: sanitizeText(song.name) };
 }
 
-export function toSectionRow(section: Section, songId: string, order: number): SectionRow {
+export function createSectionRow(section: Section, songId: string, order: number): SectionRow {
   return {
     ...section,
     songId,
     order,
-    label: toStorableText(section.label),
-    lyrics: toStorableText(section.lyrics),
+    label: sanitizeText(section.label),
+    lyrics: sanitizeText(section.lyrics),
     bassEnabled: Number(section.bassEnabled),
   };
 }
 
-export function toCardRow(card: ChordCard, sectionId: string, order: number): CardRow {
+export function createCardRow(card: ChordCard, sectionId: string, order: number): CardRow {
   return { ...card, sectionId, order };
 }
 
@@ -90,22 +90,29 @@ export function assembleSongs(
   );
   const sectionsById = new Map<string, Section>();
   for (const row of sectionRows) {
-    const section = toEmptySection(row);
+    const section = parseSectionRow(row);
     sectionsById.set(section.id, section);
     songsById.get(row.songId)?.sections.push(section);
   }
   for (const row of cardRows) {
-    sectionsById.get(row.sectionId)?.cards.push(toCard(row));
+    sectionsById.get(row.sectionId)?.cards.push(parseCardRow(row));
   }
   return [...songsById.values()];
 }
 
-function toEmptySection(row: SectionRow): Section {
+function parseSectionRow(row: SectionRow): Section {
   const { id, kind, label, lyrics, drumPresetId, bassPattern } = row;
   const bassEnabled = row.bassEnabled === 1;
   return { id, kind, label, lyrics, drumPresetId, bassEnabled, bassPattern, cards: [] };
 }
 
-function toCard({ id, voicingId, beats, feelMode, strumFeelId, velocity }: CardRow): ChordCard {
+function parseCardRow({
+  id,
+  voicingId,
+  beats,
+  feelMode,
+  strumFeelId,
+  velocity,
+}: CardRow): ChordCard {
   return { id, voicingId, beats, feelMode, strumFeelId, velocity };
 }

@@ -1,4 +1,4 @@
-export type StorageErrorCode = 'cannotOpen' | 'newerVersion' | 'diskFull' | 'statementFailed';
+type StorageErrorCode = 'cannotOpen' | 'newerVersion' | 'diskFull' | 'statementFailed';
 
 /** expo-sqlite exposes SQLITE_FULL only through SQLite's message. */
 const DISK_FULL_MESSAGE = 'database or disk is full';
@@ -14,7 +14,7 @@ export class StorageError extends Error {
 }
 
 /** The result has code `diskFull` when `cause` reports a full disk, and `defaultCode` otherwise. */
-export function toStorageError(cause: unknown, defaultCode: StorageErrorCode): StorageError {
+export function wrapStorageError(cause: unknown, defaultCode: StorageErrorCode): StorageError {
   const message = cause instanceof Error ? cause.message : String(cause);
   const code = message.includes(DISK_FULL_MESSAGE) ? 'diskFull' : defaultCode;
   return new StorageError(code, message, { cause });

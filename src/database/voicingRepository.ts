@@ -3,7 +3,7 @@ import { deleteRows, insertRows, upsertRows, type Table } from './table';
 import { FACTORY_VOICINGS } from '../seed/factoryVoicings';
 import type { Song } from '../types/song';
 import type { Voicing } from '../types/voicing';
-import { toStorableText } from '../utils/storableText';
+import { sanitizeText } from '../utils/sanitizeText';
 
 export type SongReference = Pick<Song, 'id' | 'name'>;
 
@@ -48,7 +48,7 @@ export async function selectCustomVoicings(connection: SqlDatabase): Promise<Voi
     'SELECT * FROM customVoicings ORDER BY rowid',
     [],
   );
-  return rows.map(toVoicing);
+  return rows.map(parseVoicingRow);
 }
 
 export async function insertCustomVoicings(
@@ -57,11 +57,11 @@ export async function insertCustomVoicings(
 ): Promise<void> {
   const idRows = voicings.map(({ id }) => ({ id, isFactory: 0 }));
   await insertRows(connection, VOICINGS, idRows);
-  await insertRows(connection, CUSTOM_VOICINGS, voicings.map(toCustomVoicingRow));
+  await insertRows(connection, CUSTOM_VOICINGS, voicings.map(createCustomVoicingRow));
 }
 
 export function updateCustomVoicing(connection: SqlDatabase, voicing: Voicing): Promise<void> {
-  return upsertRows(connection, CUSTOM_VOICINGS, [toCustomVoicingRow(voicing)]);
+  return upsertRows(connection, CUSTOM_VOICINGS, [createCustomVoicingRow(voicing)]);
 }
 
 export function deleteCustomVoicings(
@@ -95,15 +95,15 @@ export async function selectUnusedVoicingIds(connection: SqlDatabase): Promise<s
   return rows.map((row) => row.id);
 }
 
-function toCustomVoicingRow(voicing: Voicing): CustomVoicingRow {
+function createCustomVoicingRow(voicing: Voicing): CustomVoicingRow {
   return {
     ...voicing,
-    name: toStorableText(voicing.name),
+    name: sanitizeText(voicing.name),
     notes: JSON.stringify(voicing.notes),
     freeTier: Number(voicing.freeTier),
   };
 }
 
-function toVoicing(row: CustomVoicingRow): Voicing {
+function parseVoicingRow(row: CustomVoicingRow): Voicing {
   return { ...row, notes: JSON.parse(row.notes), isFactory: false, freeTier: row.freeTier === 1 };
 }

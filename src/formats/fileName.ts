@@ -1,4 +1,4 @@
-import { toStorableText } from '../utils/storableText';
+import { sanitizeText } from '../utils/sanitizeText';
 
 const UNSAFE_CHARACTER_PATTERN = /^\.|[\\/:*?"<>|\u0000-\u001f\u007f-\u009f]/g;
 /** The limit of iOS and Android file systems, in UTF-8. */
@@ -8,7 +8,7 @@ const MAX_FILE_NAME_BYTE_COUNT = 255;
 export function getSafeFileName(baseName: string, extension: string): string {
   const encoder = new TextEncoder();
   const suffix = `.${extension}`;
-  const fullBaseName = toStorableText(baseName.trim().replace(UNSAFE_CHARACTER_PATTERN, '_'));
+  const fullBaseName = sanitizeText(baseName.trim().replace(UNSAFE_CHARACTER_PATTERN, '_'));
   let safeBaseName = '';
   let byteCount = encoder.encode(suffix).length;
   for (const codePoint of fullBaseName) {

@@ -10,7 +10,7 @@ import {
   createSongCandidate,
   type SongCandidate,
 } from './midiImport/songCandidate';
-import { createTimeline } from './midiImport/timeline';
+import { createImportTimeline } from './midiImport/timeline';
 import { readPreset } from './presets/readPreset';
 
 const DEFAULT_SONG_NAME = 'Imported song';
@@ -40,7 +40,7 @@ export function parseImportFile(
   assertImportFileSize(bytes.length);
   if (!hasMidiSignature(bytes)) return readPreset(bytes);
 
-  const timeline = createTimeline(readMidiFile(bytes));
+  const timeline = createImportTimeline(readMidiFile(bytes));
   const sequence = importMode === 'groupOnsets' ? groupOnsets(timeline) : detectChords(timeline);
   const { song, cardCount } = createSongCandidate(getSongName(fileName), timeline, sequence);
   if (!song) throw createCardLimitError(cardCount);
@@ -65,7 +65,7 @@ export async function analyzeImportFile(
   const name = getSongName(fileName);
   const midiFile = readMidiFile(bytes);
   await reportProgress(0.2);
-  const timeline = createTimeline(midiFile);
+  const timeline = createImportTimeline(midiFile);
   const onsetSequence = groupOnsets(timeline);
   await reportProgress(0.4);
   const grouped = createSongCandidate(name, timeline, onsetSequence);

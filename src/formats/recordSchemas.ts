@@ -18,7 +18,7 @@ import {
 import { BASS_PATTERNS, FEEL_MODES, INSTRUMENTS, SECTION_KINDS } from '../types/song';
 import { COMPLEXITIES, QUALITIES } from '../types/voicing';
 import { isIntegerInRange } from '../utils/numbers';
-import { toStorableText } from '../utils/storableText';
+import { sanitizeText } from '../utils/sanitizeText';
 import { countCodePoints } from '../utils/text';
 
 const PITCH_CLASS_RANGE: IntegerRange = { min: 0, max: 11 };
@@ -43,7 +43,7 @@ function createTextSchema(lengthRange: IntegerRange): z.ZodMiniType<string> {
       (text) => isIntegerInRange(countCodePoints(text.trim()), lengthRange),
       `Expected ${lengthRange.min}-${lengthRange.max} code points`,
     ),
-    z.overwrite(toStorableText),
+    z.overwrite(sanitizeText),
   );
 }
 

@@ -11,7 +11,7 @@ import type { Quality, Voicing } from '../types/voicing';
 import { findMinBy } from '../utils/findMinBy';
 
 const SUGGESTION_COUNT = 5;
-const MIN_FREQUENT_SHARE = 1 / 3;
+const MIN_FREQUENT_RATIO = 1 / 3;
 const SEVENTH_QUALITIES: readonly Quality[] = ['major7', 'minor7', 'dominant7'];
 const TRIAD_INTERVALS = { major: [0, 4, 7], minor: [0, 3, 7] };
 const MINOR_SEVENTH_SEMITONES = 10;
@@ -41,7 +41,7 @@ function isInversion({ root, notes }: Voicing): boolean {
 
 function isFrequent(voicings: readonly Voicing[], predicate: VoicingPredicate): boolean {
   const matchCount = voicings.filter(predicate).length;
-  return matchCount > 0 && matchCount >= voicings.length * MIN_FREQUENT_SHARE;
+  return matchCount > 0 && matchCount >= voicings.length * MIN_FREQUENT_RATIO;
 }
 
 /** A major chord keeps the seventh that it already has (C7 in a blues), or else follows `scale`. */

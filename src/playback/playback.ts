@@ -9,7 +9,7 @@ import type { AudioServices } from '../services/audio/audioServices';
 import type { MidiOut, MidiSender } from '../services/midi/midiOut';
 import type { Unsubscribe } from '../types/subscription';
 
-export interface PlaybackDependencies {
+interface PlaybackDependencies {
   audio: AudioServices;
   midiOut: MidiSender & Pick<MidiOut, 'addAudioBecomingNoisyListener'>;
   onEvent(event: PlaybackEvent): void;
@@ -48,7 +48,7 @@ export function createPlayback({ audio, midiOut, onEvent }: PlaybackDependencies
   midiOut.addAudioBecomingNoisyListener(stopAllSound);
 
   function stopAllSound(): void {
-    pads.stopAll();
+    pads.stopAllPads();
     previews.stop();
     transport.stop();
   }

@@ -21,7 +21,7 @@ export type BluetoothPairingStatus =
   | 'connected'
   | 'connectionFailed';
 
-export interface BluetoothPairingState {
+interface BluetoothPairingState {
   pairingMode: BluetoothMidi['pairingMode'];
   status: BluetoothPairingStatus;
   /** Results of the latest scan, in order of discovery. */

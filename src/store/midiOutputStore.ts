@@ -21,7 +21,7 @@ export interface ConnectedMidiOutput extends MidiOutput {
   status: 'closed' | 'opening' | 'open' | 'failed';
 }
 
-export interface MidiOutputState {
+interface MidiOutputState {
   isSupported: boolean;
   outputs: readonly ConnectedMidiOutput[];
   /** The enabled, open outputs. The array keeps its identity until one of them changes. */

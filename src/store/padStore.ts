@@ -12,7 +12,7 @@ import { createId } from '../utils/createId';
 type PadFields = Pick<JamPad, 'voicingId' | 'color'>;
 
 /** An action that fails rejects and leaves the state unchanged. */
-export interface PadState {
+interface PadState {
   /** Ascending by slot. */
   pads: readonly JamPad[];
   /** Oldest first. Not persisted. */

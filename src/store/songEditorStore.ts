@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { toStorageError, type StorageError } from '../database/storageError';
+import { wrapStorageError, type StorageError } from '../database/storageError';
 import { removeCardsWithMissingVoicings } from '../music/song/cardEdits';
 import { EMPTY_HARMONY, type Harmony, updateHarmony } from '../music/song/songHarmony';
 import type { Song } from '../types/song';
@@ -181,7 +181,7 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
       await saveDrafts(context);
       setSaveError(null);
     } catch (error) {
-      setSaveError(toStorageError(error, 'statementFailed'));
+      setSaveError(wrapStorageError(error, 'statementFailed'));
     }
   }
 

@@ -21,7 +21,7 @@ import { listVoicingIds } from './data/voicingUsage';
 const OPENING_CARD_COUNT = 16;
 
 /** An action that fails rejects and leaves the state unchanged. */
-export interface SongListState {
+interface SongListState {
   /** Most recently updated first. */
   summaries: readonly SongSummary[];
   /** Includes the song's unsaved edits. */
@@ -67,7 +67,9 @@ export function createSongListStore(
   });
 
   function updateSummary(song: Song): void {
-    store.setState({ summaries: sortSummaries([toSummary(song), ...listOtherSummaries(song.id)]) });
+    store.setState({
+      summaries: sortSummaries([createSummary(song), ...listOtherSummaries(song.id)]),
+    });
   }
 
   function listOtherSummaries(songId: string): SongSummary[] {
@@ -146,11 +148,11 @@ export function createSongListStore(
 /** Changes the state only. For restore, which inserts songs with other records. */
 export function appendSummaries(store: SongListStore, songs: readonly Song[]): void {
   store.setState((state) => ({
-    summaries: sortSummaries([...state.summaries, ...songs.map(toSummary)]),
+    summaries: sortSummaries([...state.summaries, ...songs.map(createSummary)]),
   }));
 }
 
-function toSummary({ id, name, updatedAt, sections }: Song): SongSummary {
+function createSummary({ id, name, updatedAt, sections }: Song): SongSummary {
   return { id, name, updatedAt, sectionCount: sections.length };
 }
 

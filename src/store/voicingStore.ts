@@ -37,7 +37,7 @@ interface VoicingFields {
 }
 
 /** An action that fails rejects and leaves the state unchanged. */
-export interface VoicingState extends VoicingLists {
+interface VoicingState extends VoicingLists {
   createVoicing(fields: VoicingFields): Promise<Voicing>;
   addVoicings(voicings: readonly Voicing[]): Promise<void>;
   updateVoicing(voicingId: string, fields: VoicingFields): Promise<Voicing>;

@@ -8,7 +8,7 @@ import type {
   SubscriptionOffer,
 } from 'expo-iap';
 
-export const MONTHLY_ID = 'app.chordlark.pro.monthly';
+const MONTHLY_ID = 'app.chordlark.pro.monthly';
 export const ANNUAL_ID = 'app.chordlark.pro.annual';
 export const LIFETIME_ID = 'app.chordlark.pro.lifetime';
 

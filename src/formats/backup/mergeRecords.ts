@@ -1,6 +1,6 @@
 import { appendSuffix } from '../../utils/appendSuffix';
 import { createId } from '../../utils/createId';
-import { toStorableText } from '../../utils/storableText';
+import { sanitizeText } from '../../utils/sanitizeText';
 
 const COPY_NAME_SUFFIX = ' (restored)';
 
@@ -32,7 +32,7 @@ export function mergeRecords<Item extends { id: string; name: string }>(
   backupItems: readonly Item[],
   { maxNameLength, getContentKey }: MergeRules<Item>,
 ): MergeResult<Item> {
-  const getKey = (item: Item): string => getContentKey(item) + toStorableText(item.name);
+  const getKey = (item: Item): string => getContentKey(item) + sanitizeText(item.name);
   const localKeysById = new Map(localItems.map((item) => [item.id, getKey(item)]));
   const localIdsByKey = new Map([...localKeysById].map(([id, key]) => [key, id]));
   const newItems: Item[] = [];

@@ -6,7 +6,7 @@ import { MAX_PAD_COUNT, MAX_SONG_NAME_LENGTH, MAX_VOICING_NAME_LENGTH } from '..
 import type { ChordCard, Section, Song } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
 import { createId } from '../../utils/createId';
-import { toStorableText } from '../../utils/storableText';
+import { sanitizeText } from '../../utils/sanitizeText';
 import { collectIds } from '../recordIntegrity';
 import type { UserData } from './backupFormat';
 import { mergeRecords, type MergeCounts } from './mergeRecords';
@@ -69,7 +69,7 @@ function getSongContentKey(song: Song): string {
 
 function listSectionContent(section: Section): unknown[] {
   const { kind, drumPresetId, bassEnabled, bassPattern } = section;
-  const texts = [section.label, section.lyrics].map(toStorableText);
+  const texts = [section.label, section.lyrics].map(sanitizeText);
   return [kind, texts, drumPresetId, bassEnabled, bassPattern, section.cards.map(listCardContent)];
 }
 

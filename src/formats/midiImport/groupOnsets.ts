@@ -2,7 +2,7 @@ import { listCountedAdjustment } from '../importedFile';
 import { getMaxEndTick, getMeanVelocity } from './noteStatistics';
 import type { ChordSequence } from './songCandidate';
 import { getMicrosecondsAtTick, type TempoMap } from './tempoMap';
-import type { Timeline } from './timeline';
+import type { ImportTimeline } from './timeline';
 import type { MidiNote } from '../midi/midiFile';
 
 const ONSET_WINDOW_MICROSECONDS = 30_000;
@@ -13,7 +13,7 @@ interface OnsetSequence extends ChordSequence {
 }
 
 /** Makes one chord of each group of notes that start together. It lasts until the next group. */
-export function groupOnsets({ noteTracks, tempoMap, ticksPerBeat }: Timeline): OnsetSequence {
+export function groupOnsets({ noteTracks, tempoMap, ticksPerBeat }: ImportTimeline): OnsetSequence {
   const groups = listOnsetGroups(noteTracks, tempoMap);
   const onsetTicks = groups.map(getOnsetTick);
 

@@ -12,10 +12,10 @@ import {
 } from '../importedFile';
 import { ImportError } from '../importError';
 import { reduceNotes } from '../reduceNotes';
-import type { Timeline } from './timeline';
+import type { ImportTimeline } from './timeline';
 
 /** A chord before the limits of a card apply: any number of notes, in any order, and of beats. */
-export interface ChordSpan {
+interface ChordSpan {
   notes: readonly number[];
   beats: number;
   velocity: number;
@@ -36,7 +36,7 @@ export interface SongCandidate {
 
 export function createSongCandidate(
   name: string,
-  timeline: Timeline,
+  timeline: ImportTimeline,
   { spans, adjustments }: ChordSequence,
 ): SongCandidate {
   const cardCount = spans.reduce((total, span) => total + countCards(span), 0);

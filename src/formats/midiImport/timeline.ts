@@ -7,7 +7,7 @@ import { createTempoMap, getTicksPerQuarter, type TempoMap } from './tempoMap';
 import type { MidiEvent, MidiFile, MidiNote, MidiTrack } from '../midi/midiFile';
 
 /** A MIDI file's pitched notes on one time axis, in the file's ticks. Both import modes read it. */
-export interface Timeline {
+export interface ImportTimeline {
   /** The notes of each track that has any, ascending by `startTick`. Never empty. */
   noteTracks: MidiNote[][];
   /** The events of all tracks other than text, ascending by `tick`. */
@@ -21,7 +21,7 @@ export interface Timeline {
 }
 
 /** Throws ImportError when the file has no pitched notes. */
-export function createTimeline({ format, division, tracks }: MidiFile): Timeline {
+export function createImportTimeline({ format, division, tracks }: MidiFile): ImportTimeline {
   const alignedTracks = format === 2 ? concatenateTracks(tracks) : tracks;
   const noteTracks = alignedTracks
     .map((track) => track.notes.filter((note) => note.channel !== DRUM_CHANNEL))

@@ -89,7 +89,7 @@ describe('suggestSongVoicings', () => {
 });
 
 describe('suggestPaletteVoicings', () => {
-  it('leads with the chords of the key that no pad has', () => {
+  it('starts with the chords of the key that no pad has', () => {
     const voicings = suggestPaletteVoicings(parseVoicings('C G Am F'), isUnlockedForFree);
     expect(formatVoicings(voicings.slice(0, 2))).toBe('Dm Em');
   });

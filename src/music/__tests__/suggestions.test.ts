@@ -23,7 +23,7 @@ describe('suggestNextChords', () => {
     expect(suggestNextChords(parseTriads('E'), 2)).toEqual(parseTriads('A B'));
   });
 
-  it('resolves ii-V to the opening chord', () => {
+  it('resolves ii-V to the first chord', () => {
     expect(suggestNextChords(parseTriads('E♭ Cm Fm B♭'), 1)).toEqual(parseTriads('E♭'));
   });
 

@@ -6,7 +6,7 @@ import { type CardFields, createCard, createSection } from '../song/songRecords'
 import { getBeatDurationMs, type SongTiming } from '../timing';
 
 /** A `Song` satisfies this type. */
-export type PreviewSettings = SongTiming & Pick<Song, 'instrument'>;
+type PreviewSettings = SongTiming & Pick<Song, 'instrument'>;
 
 const MAX_AUDITION_DURATION_MS = 4000;
 const MAX_SEQUENCE_DURATION_MS = 16_000;

@@ -61,7 +61,7 @@ export function classifyProgression(
   });
 }
 
-function observeChord({
+function listChordObservations({
   root,
   pitchClasses,
   triadType,
@@ -75,7 +75,7 @@ function observeChord({
   ];
 }
 
-function observeChange(source: ClassifiedChord, target: ClassifiedChord): Observation[] {
+function listChangeObservations(source: ClassifiedChord, target: ClassifiedChord): Observation[] {
   const interval = getPitchClass(target.root - source.root);
   const typePairIndex = source.triadType * TRIAD_TYPES.length + target.triadType;
   return [
@@ -86,13 +86,13 @@ function observeChange(source: ClassifiedChord, target: ClassifiedChord): Observ
 
 /** Observes each distinct chord and chord change once, and maps the result to its count. */
 function countObservations(progression: readonly ClassifiedChord[]): Map<Observation[], number> {
-  const getChangeObserver = memoize((source: ClassifiedChord) =>
-    memoize((target: ClassifiedChord) => observeChange(source, target)),
+  const getChangeCache = memoize((source: ClassifiedChord) =>
+    memoize((target: ClassifiedChord) => listChangeObservations(source, target)),
   );
-  const chordObservations = progression.map(memoize(observeChord));
+  const chordObservations = progression.map(memoize(listChordObservations));
   const changeObservations = progression
     .slice(1)
-    .map((target, sourceIndex) => getChangeObserver(progression[sourceIndex])(target));
+    .map((target, sourceIndex) => getChangeCache(progression[sourceIndex])(target));
 
   const counts = new Map<Observation[], number>();
   for (const observations of chordObservations.concat(changeObservations)) {
@@ -102,7 +102,7 @@ function countObservations(progression: readonly ClassifiedChord[]): Map<Observa
 }
 
 /** The square root keeps a long two-chord vamp from outweighing every other chord. */
-function observeFrequencies(progression: readonly ClassifiedChord[]): Observation[] {
+function listFrequencyObservations(progression: readonly ClassifiedChord[]): Observation[] {
   const totalsByCell = new Map<string, Observation>();
   countObservations(progression).forEach((count, observations) => {
     for (const { table, row, column } of observations) {
@@ -123,7 +123,7 @@ export function getTonicFeatures(progression: readonly ClassifiedChord[]): Featu
   const observations: Observation[] = [
     createFeature('firstRoot', 0, firstRoot, firstChordValue),
     createFeature('firstTriad', firstTriadType, firstRoot, firstChordValue),
-    ...observeFrequencies(progression),
+    ...listFrequencyObservations(progression),
   ];
 
   return PITCH_CLASSES.map((tonic) =>

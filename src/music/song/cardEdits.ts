@@ -5,7 +5,7 @@ import type { ChordCard, Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
 import { filterItems, mapItems, mergeChanges, moveItem } from '../../utils/immutable';
 
-export type NewCardFields = CardChanges & Pick<ChordCard, 'voicingId'>;
+type NewCardFields = CardChanges & Pick<ChordCard, 'voicingId'>;
 
 /**
  * Appends cards to a section. Unless `newCards` says otherwise, each lasts one bar and has the

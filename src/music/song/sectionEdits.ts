@@ -13,7 +13,7 @@ import type { ChordCard, Section, SectionKind, Song } from '../../types/song';
 import { filterItems, mapItems, mergeChanges, moveItem } from '../../utils/immutable';
 import { countMissingBeats } from '../timing';
 
-export type SectionChanges = Partial<
+type SectionChanges = Partial<
   Pick<Section, 'drumPresetId' | 'bassEnabled' | 'bassPattern' | 'lyrics'>
 >;
 

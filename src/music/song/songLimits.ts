@@ -3,7 +3,7 @@ import type { Song } from '../../types/song';
 import { isIntegerInRange } from '../../utils/numbers';
 import { countCodePoints } from '../../utils/text';
 
-export type SongLimit = 'sectionCount' | 'cardCount';
+type SongLimit = 'sectionCount' | 'cardCount';
 
 export class SongLimitError extends Error {
   readonly limit: SongLimit;

@@ -147,7 +147,7 @@ describe('editing during playback', () => {
     const harness = await startSong();
     harness.transport.updateSong(buildTriadSong(['c', 'f', 'g', 'a'], { tempo: 240 }));
     await harness.advanceTo(1000);
-    harness.clock.stallFor(1500);
+    harness.clock.blockThread(1500);
     await harness.advanceTo(7000);
     expect(harness.getBarTimesMs()).toEqual([0, 2000, 4000, 5000]);
   });
@@ -156,7 +156,7 @@ describe('editing during playback', () => {
     const { audio, clock, transport, startTimeMs, advanceTo } = await startSong();
     transport.updateSong(EDITED_SONG);
     await advanceTo(1900);
-    clock.stallFor(600);
+    clock.blockThread(600);
     await advanceTo(3000);
     const [{ timeMs, positionMs }] = audio.getPlayingPlayers()[0].starts;
     expect(timeMs - positionMs - startTimeMs).toBeCloseTo(2000);
@@ -201,7 +201,7 @@ describe('the clock anchor', () => {
     expect(getMessages('clock')).toHaveLength(4 * PULSES_PER_BAR);
   });
 
-  it('ignores two bad readings', async () => {
+  it('ignores two readings over the drift limit', async () => {
     const { audio, advanceTo, getBarTimesMs } = await startSong();
     const [player] = audio.getPlayingPlayers();
     player.shiftPosition(100);

@@ -84,7 +84,7 @@ describe('MIDI clock', () => {
     );
   });
 
-  it('joins a new output on the next sixteenth and keeps the other one steady', async () => {
+  it('joins a new output on the next sixteenth and keeps the pulse interval of the other', async () => {
     const { clock, getMessages, getPulseIntervalsMs, updateRouting } = await startSong();
     await clock.advanceTime(1000);
     updateRouting({ outputs: [USB_OUTPUT, BLUETOOTH_OUTPUT] });
@@ -152,19 +152,19 @@ describe('song notes', () => {
   });
 
   it('are not delayed by a 5 s JavaScript stall', async () => {
-    const steady = await startSong(BAND_LOOP, { isLocalSoundEnabled: true });
-    await steady.clock.advanceTime(40_000);
+    const baseline = await startSong(BAND_LOOP, { isLocalSoundEnabled: true });
+    await baseline.clock.advanceTime(40_000);
 
     const stalled = await startSong(BAND_LOOP, { isLocalSoundEnabled: true });
     await stalled.clock.advanceTime(35_000);
-    stalled.clock.stallFor(5000);
+    stalled.clock.blockThread(5000);
 
-    expect(stalled.midiOut.getSentMessages()).toEqual(steady.midiOut.getSentMessages());
+    expect(stalled.midiOut.getSentMessages()).toEqual(baseline.midiOut.getSentMessages());
   });
 
   it('are dropped, not sent in a burst, after a stall that outlasts the queue', async () => {
     const { clock, getMessages } = await startSong(BAND_LOOP);
-    clock.stallFor(60_000);
+    clock.blockThread(60_000);
     const sentNoteCount = getMessages('noteOn').length;
     await clock.advanceTime(0);
     expect(getMessages('noteOn').length - sentNoteCount).toBeLessThan(15);

@@ -56,7 +56,7 @@ describe('pressing a pad', () => {
     updateRouting({ outputs: [USB_OUTPUT, { ...BLUETOOTH_OUTPUT, channel: 5 }] });
     const pressTimeMs = clock.getTimeMs();
     pads.press('c', 77);
-    clock.stallFor(100);
+    clock.blockThread(100);
     expect(getMessages('noteOn').map(({ channel }) => channel)).toEqual([1, 1, 1]);
     expect(getMessages('noteOn', BLUETOOTH_OUTPUT.id)).toMatchObject([
       { channel: 5, note: 67, velocity: 77, timestampMs: pressTimeMs },

@@ -71,7 +71,7 @@ const ACTIONS: Record<string, (harness: PlaybackHarness, values: StepValues) => 
     midiOut.disconnectOutput(BLUETOOTH_OUTPUT.id);
     updateRouting({ outputs: [USB_OUTPUT] });
   },
-  stallThread: ({ clock }, { delayMs }) => clock.stallFor(delayMs),
+  stallThread: ({ clock }, { delayMs }) => clock.blockThread(delayMs),
 };
 
 describe('playback', () => {

@@ -5,7 +5,7 @@ const PULSES_PER_QUARTER = 24;
 export const TICKS_PER_PULSE = TICKS_PER_QUARTER / PULSES_PER_QUARTER;
 
 /** Sends clock pulses and transport messages to the outputs that have clock on. */
-export interface ClockSender {
+interface ClockSender {
   /** A removed output gets Stop at once. An added one joins on the first sixteenth from `tick`. */
   setOutputs(outputIds: readonly string[], tick: number): void;
   sendPulse(tick: number, songTick: number, timestampMs: number): void;

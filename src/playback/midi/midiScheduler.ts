@@ -8,7 +8,7 @@ import type { TransportTimeline } from '../transport/transportTimeline';
 const LOOKAHEAD_MS = 12_000;
 /** A pulse that is due sooner may be sent before a cancellation reaches the native queue. */
 const CANCEL_LEAD_MS = 10;
-/** Less than one tick at the highest tempo, so that it never delays a punctual pulse. */
+/** Less than one tick at the highest tempo, so that it never delays an on-time pulse. */
 const MIN_PULSE_GAP_MS = 0.5;
 /** After a stall that outlasts the lookahead, notes this overdue are dropped. */
 const MAX_NOTE_DELAY_MS = 1000;
@@ -39,7 +39,7 @@ export function createMidiScheduler(options: MidiSchedulerOptions): MidiSchedule
   let routing = options.initialRouting;
   let noteReader = createNoteReader(timeline, 0);
   let nextTick = 0;
-  // Timestamps never decrease: when the timeline moves earlier, pulses bunch up and none is lost.
+  // Never decreases: when the timeline moves earlier, intervals shrink and no pulse is lost.
   let minTimestampMs = -Infinity;
   let stopTimestampMs = Infinity;
 
@@ -85,7 +85,7 @@ export function createMidiScheduler(options: MidiSchedulerOptions): MidiSchedule
   }
 
   /** Rewinds to the first pulse from `tick` that can still be cancelled. */
-  function cancelFrom(tick: number): void {
+  function cancelPulsesFrom(tick: number): void {
     const earliestMs = clock.getTimeMs() + CANCEL_LEAD_MS;
     const pulseIndex = queuedPulses.findIndex(
       (pulse) => pulse.tick >= tick && pulse.timestampMs >= earliestMs,
@@ -104,7 +104,7 @@ export function createMidiScheduler(options: MidiSchedulerOptions): MidiSchedule
     fillQueue,
 
     rescheduleFrom(tick) {
-      cancelFrom(tick);
+      cancelPulsesFrom(tick);
       fillQueue();
     },
 
@@ -113,9 +113,9 @@ export function createMidiScheduler(options: MidiSchedulerOptions): MidiSchedule
     setRouting(nextRouting) {
       if (nextRouting.outputs === routing.outputs && nextRouting.offsetMs === routing.offsetMs)
         return;
-      // After a long stall, this queues the future pulse that `cancelFrom` needs.
+      // After a long stall, this queues the future pulse that `cancelPulsesFrom` needs.
       fillQueue();
-      cancelFrom(0);
+      cancelPulsesFrom(0);
       routing = nextRouting;
       clockSender.setOutputs(listClockOutputIds(routing), nextTick);
       fillQueue();

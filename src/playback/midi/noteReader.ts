@@ -18,7 +18,7 @@ export interface NoteMessage {
 }
 
 /** Reads a timeline's notes in consecutive pulses, pairing every note-on with a note-off. */
-export interface NoteReader {
+interface NoteReader {
   /** The messages of the pulse that starts at `tick`, in sending order. */
   readPulse(tick: number): NoteMessage[];
   /** Note-offs at `tick` for every note that is still sounding. */

@@ -6,7 +6,7 @@ import type { PlaybackContext } from '../playbackContext';
 const STRUM_INDEXES = [0, 1];
 
 /** The clips of the current palette, written ahead of their first press. */
-export interface PadClipSet {
+interface PadClipSet {
   /** Keeps the clips whose sound is unchanged. */
   configure(configuration: PadConfiguration): void;
   getClip(padId: string, pressCount: number): PadClip | undefined;

@@ -15,7 +15,7 @@ export interface PadChord {
 }
 
 export interface PadConfiguration {
-  /** The playable pads. When players are scarce, the first pads get them. */
+  /** The playable pads. Players are preloaded in this order until the pool is full. */
   pads: readonly PadChord[];
   strumFeel: StrumFeel;
   instrument: Instrument;

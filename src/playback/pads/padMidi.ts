@@ -14,7 +14,7 @@ interface PitchState {
 }
 
 /** Sends pad chords as live notes and never cancels, so pads and the transport are independent. */
-export interface PadMidi {
+interface PadMidi {
   /** Retriggers a pitch that another pad is holding. */
   startNotes(notes: readonly StrumNote[], velocity: number): void;
   /** A shared pitch ends with the last pad that holds it. */

@@ -24,7 +24,7 @@ export interface PadControls {
 interface PadPlayer extends PadControls {
   setForeground(isForeground: boolean): void;
   applyRouting(): void;
-  stopAll(): void;
+  stopAllPads(): void;
 }
 
 export function createPadPlayer(context: PlaybackContext): PadPlayer {
@@ -60,13 +60,13 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
     return [...soundingClipsByPadId.keys()];
   }
 
-  function stopAll(): void {
+  function stopAllPads(): void {
     cancelRingTimeout?.();
     stopPads(listSoundingPadIds());
   }
 
   function updatePlayers(): void {
-    if (!isActive()) stopAll();
+    if (!isActive()) stopAllPads();
     clipSet.setPlayersLoaded(isActive() && hasLocalSound(getRouting()));
   }
 
@@ -94,7 +94,7 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
 
   return {
     configure(configuration) {
-      if (configuration.isSustainEnabled !== isSustainEnabled) stopAll();
+      if (configuration.isSustainEnabled !== isSustainEnabled) stopAllPads();
       const padIds = configuration.pads.map((pad) => pad.id);
       stopPads(listSoundingPadIds().filter((padId) => !padIds.includes(padId)));
       isSustainEnabled = configuration.isSustainEnabled;
@@ -119,6 +119,6 @@ export function createPadPlayer(context: PlaybackContext): PadPlayer {
       if (isSustainEnabled) stopPads([padId]);
     },
     cancel: (padId) => stopPads([padId]),
-    stopAll,
+    stopAllPads,
   };
 }

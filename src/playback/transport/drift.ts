@@ -35,14 +35,14 @@ function measureDriftMs({
   return (driftTicks - wholePassTicks) * getMsPerTick(program.arrangement);
 }
 
-/** Returns a function that takes one reading. Three consecutive bad readings move the anchor. */
+/** Each call of the result takes one reading. Three in a row over MAX_DRIFT_MS move the anchor. */
 export function createDriftCheck(state: SessionState): () => void {
-  let badReadingCount = 0;
+  let driftReadingCount = 0;
   return () => {
     const driftMs = measureDriftMs(state) ?? 0;
-    badReadingCount = Math.abs(driftMs) > MAX_DRIFT_MS ? badReadingCount + 1 : 0;
-    if (badReadingCount < MAX_DRIFT_READING_COUNT) return;
-    badReadingCount = 0;
+    driftReadingCount = Math.abs(driftMs) > MAX_DRIFT_MS ? driftReadingCount + 1 : 0;
+    if (driftReadingCount < MAX_DRIFT_READING_COUNT) return;
+    driftReadingCount = 0;
     shiftClockAnchor(state, driftMs);
   };
 }

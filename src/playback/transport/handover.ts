@@ -7,7 +7,7 @@ import { findContinuationTick } from './songPosition';
 import type { Segment } from './transportTimeline';
 import type { Arrangement } from '../../types/arrangement';
 
-const SEEK_ALLOWANCE_MS = 100;
+const SEEK_MARGIN_MS = 100;
 /** Longer than the status interval, so that the poller also wakes within it in the background. */
 const COMMIT_WINDOW_MS = STATUS_INTERVAL_MS + 50;
 /** Waits end on a frame, so aiming half a frame early centres their error. */
@@ -28,7 +28,7 @@ function findHandoverPoint(
 ): { tick: number; songTick: number } {
   const { audio, timeline } = state;
   const tick = timeline.findBarTickFrom(
-    audio.clock.getTimeMs() + getCommitLeadMs(state) + SEEK_ALLOWANCE_MS,
+    audio.clock.getTimeMs() + getCommitLeadMs(state) + SEEK_MARGIN_MS,
   );
   // Playback ends before the edit could be heard.
   if (tick === null) throw new AbortError();
@@ -40,7 +40,7 @@ function findHandoverPoint(
 }
 
 /** Seeks to a bar line and waits until shortly before it. After a miss, tries the next one. */
-async function cueSource(
+async function seekToHandoverPoint(
   state: SessionState,
   source: AudioSource,
   editSignal: AbortSignal,
@@ -110,7 +110,7 @@ export async function handOverProgram(
   const program = createProgram(request, findHandoverPoint(state, request.arrangement).songTick);
   const source = await loadAudioSource(state, program, { signal: editSignal });
   try {
-    const segment = await cueSource(state, source, editSignal);
+    const segment = await seekToHandoverPoint(state, source, editSignal);
     throwIfAborted(state.signal);
     state.isSwitchingSource = true;
     commitSegment(state, segment);

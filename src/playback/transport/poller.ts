@@ -6,23 +6,23 @@ import type { Clock } from '../../services/audio/clock';
  * waits also end in Android's background, where frames and timeouts do not run.
  */
 export interface Poller {
-  wake(): void;
+  notifyWaiters(): void;
   /** Rejects with `AbortError` when the poller's signal or the optional `signal` aborts. */
   waitUntil(isDone: () => boolean, signal?: AbortSignal): Promise<void>;
   waitUntilTime(timeMs: number, signal?: AbortSignal): Promise<void>;
 }
 
 export function createPoller(clock: Clock, pollerSignal: AbortSignal): Poller {
-  const wakeCallbacks: (() => void)[] = [];
+  const waiters: (() => void)[] = [];
   let cancelFrame = clock.requestFrame(handleFrame);
 
-  function wake(): void {
-    wakeCallbacks.splice(0).forEach((callback) => callback());
+  function notifyWaiters(): void {
+    waiters.splice(0).forEach((callback) => callback());
   }
 
   function handleFrame(): void {
     cancelFrame = clock.requestFrame(handleFrame);
-    wake();
+    notifyWaiters();
   }
 
   async function waitUntil(isDone: () => boolean, signal = pollerSignal): Promise<void> {
@@ -30,17 +30,17 @@ export function createPoller(clock: Clock, pollerSignal: AbortSignal): Poller {
       throwIfAborted(pollerSignal);
       throwIfAborted(signal);
       if (isDone()) return;
-      await new Promise<void>((resolve) => wakeCallbacks.push(resolve));
+      await new Promise<void>((resolve) => waiters.push(resolve));
     }
   }
 
   pollerSignal.addEventListener('abort', () => {
     cancelFrame();
-    wake();
+    notifyWaiters();
   });
 
   return {
-    wake,
+    notifyWaiters,
     waitUntil,
     waitUntilTime: (timeMs, signal) => waitUntil(() => clock.getTimeMs() >= timeMs, signal),
   };

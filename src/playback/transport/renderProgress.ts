@@ -3,7 +3,7 @@ import type { PlaybackContext } from '../playbackContext';
 const PROGRESS_DELAY_MS = 200;
 const PROGRESS_INTERVAL_MS = 100;
 
-export interface ProgressReporter {
+interface ProgressReporter {
   setFraction(fraction: number): void;
   stop(): void;
 }

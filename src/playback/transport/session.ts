@@ -14,10 +14,10 @@ import type { PlaybackContext } from '../playbackContext';
 import type { Playhead } from '../playbackState';
 
 const EDIT_DEBOUNCE_MS = 120;
-/** Without local sound, playback starts this far ahead so that its first messages are punctual. */
+/** Without local sound, playback starts this far ahead so that its first messages are on time. */
 const SILENT_START_LATENCY_MS = 30;
 
-export interface SessionOptions {
+interface SessionOptions {
   request: ProgramRequest;
   startSongTick: number;
   lockScreenTitle: string;
@@ -123,7 +123,7 @@ export function startSession(context: PlaybackContext, options: SessionOptions):
     if (event.type === 'playing') checkDrift?.();
     else if (event.type === 'interrupted') stop();
     else if (event.type === 'failed') handleError(event.error);
-    poller.wake();
+    poller.notifyWaiters();
   }
 
   function handleError(error: unknown): void {

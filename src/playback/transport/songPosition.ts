@@ -24,7 +24,7 @@ export function getPlayhead(arrangement: Arrangement, songTick: number): Playhea
   return { sectionId: card.sectionId, cardId: card.cardId, beatIndex, positionMs };
 }
 
-function mapTickAfter(previous: Arrangement, edited: Arrangement, lastPlayedTick: number): number {
+function mapNextTick(previous: Arrangement, edited: Arrangement, lastPlayedTick: number): number {
   const editedCardsById = new Map(edited.cards.map((card) => [card.cardId, card]));
   const nextTick = lastPlayedTick + 1;
   for (const card of previous.cards.slice(findIndexAtTick(previous.cards, lastPlayedTick))) {
@@ -46,5 +46,5 @@ export function findContinuationTick(
   edited: Arrangement,
   lastPlayedTick: number,
 ): number {
-  return findBarLineFrom(edited, mapTickAfter(previous, edited, lastPlayedTick));
+  return findBarLineFrom(edited, mapNextTick(previous, edited, lastPlayedTick));
 }

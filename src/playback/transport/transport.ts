@@ -13,7 +13,7 @@ import { DEFAULT_MIDI_ROUTING, hasLocalSound, listClockOutputIds } from '../midi
 import type { PlaybackContext } from '../playbackContext';
 import { STOPPED_TRANSPORT_STATE } from '../playbackState';
 
-/** The playing file and, during a handover, the next one. They come out of the pads' share. */
+/** The playing file and, during a handover, the next one. The pad pool shrinks by as many. */
 const TRANSPORT_PLAYER_COUNT = 2;
 const JAM_CLOCK_TITLE = 'Jam MIDI clock';
 

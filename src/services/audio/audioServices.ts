@@ -12,7 +12,7 @@ export const PAD_PLAYER_COUNT = 12;
 const AUDITION_PLAYER_COUNT = 2;
 
 /** The parts that touch the device. */
-export interface AudioAdapters {
+interface AudioAdapters {
   output: AudioOutput;
   fileStore: AudioFileStore;
   sampleLoader: SampleLoader;

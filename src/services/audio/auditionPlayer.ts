@@ -7,7 +7,7 @@ import type { WavClip } from '../../audio/clips';
 /** About 8 MB of files. */
 const MAX_CACHED_DURATION_MS = 120_000;
 
-export interface Audition {
+interface Audition {
   /** Auditions with equal keys share one file. */
   cacheKey: string;
   volume: number;
@@ -55,7 +55,7 @@ export function createAuditionPlayer(
     }
   }
 
-  async function renderAndPlay(audition: Audition): Promise<void> {
+  async function renderAndPlayClip(audition: Audition): Promise<void> {
     renderController = new AbortController();
     const { signal } = renderController;
     const clip = await audition.renderClip(signal);
@@ -69,7 +69,7 @@ export function createAuditionPlayer(
     play(audition) {
       stop();
       const uri = urisByKey.get(audition.cacheKey);
-      return uri === undefined ? renderAndPlay(audition) : playFile(uri, audition);
+      return uri === undefined ? renderAndPlayClip(audition) : playFile(uri, audition);
     },
     stop,
     clear() {

@@ -19,7 +19,7 @@ interface BluetoothPermission {
 }
 
 /** Android: the app scans and connects. */
-export interface InAppBluetoothMidi extends BluetoothPermission {
+interface InAppBluetoothMidi extends BluetoothPermission {
   readonly pairingMode: 'inApp';
   /** During a scan, `listener` can receive the same device more than once. */
   addDeviceListener(listener: (device: BluetoothDevice) => void): Unsubscribe;
@@ -31,7 +31,7 @@ export interface InAppBluetoothMidi extends BluetoothPermission {
 }
 
 /** iOS: system screens scan, connect and advertise. */
-export interface SystemBluetoothMidi extends BluetoothPermission {
+interface SystemBluetoothMidi extends BluetoothPermission {
   readonly pairingMode: 'system';
   presentPairingScreen(role: BluetoothRole): Promise<void>;
 }

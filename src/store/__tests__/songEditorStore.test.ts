@@ -49,9 +49,9 @@ describe('openSong and closeSong', () => {
   });
 
   it('stays closed when closeSong precedes the end of loading', async () => {
-    const opening = getState().openSong(SONG.id);
+    const openPromise = getState().openSong(SONG.id);
     getState().closeSong(SONG.id);
-    await opening;
+    await openPromise;
     expect(getState().song).toBeNull();
   });
 });

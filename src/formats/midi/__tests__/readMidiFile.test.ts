@@ -88,8 +88,8 @@ describe('readMidiFile', () => {
   });
 
   it('refuses a track that declares 4 GB', () => {
-    const hugeTrack = parseHex('4d 54 72 6b  ff ff ff ff  00');
-    expect(getImportErrorReason(() => readChunks(HEADER, hugeTrack))).toBe('truncatedMidi');
+    const oversizedTrack = parseHex('4d 54 72 6b  ff ff ff ff  00');
+    expect(getImportErrorReason(() => readChunks(HEADER, oversizedTrack))).toBe('truncatedMidi');
   });
 
   it.each([

@@ -15,7 +15,7 @@ const WINDOW_BEATS = 4;
 const PHASE_CHANGE_PENALTY = 4;
 
 /** From `tick` on, the music's beats are `phase` (0-1) of a beat after the file's beats. */
-export interface BeatPhase {
+interface BeatPhase {
   tick: number;
   phase: number;
 }

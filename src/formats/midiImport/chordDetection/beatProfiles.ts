@@ -5,7 +5,7 @@ import type { IntegerRange } from '../../../types/limits';
 import { clampToRange, listIndexes } from '../../../utils/numbers';
 
 const STEPS_PER_BEAT = 4;
-/** A drone says nothing new after 16 beats, and the cap bounds the work for one note. */
+/** Only the first 16 beats of a note are scored, which bounds the work for one note. */
 const NOTE_STEPS_RANGE: IntegerRange = { min: 1, max: 16 * STEPS_PER_BEAT };
 /** The lowest sounding note counts fully as a bass note up to C3, and not at all from C5. */
 const FULL_BASS_NOTE = 48;
@@ -21,7 +21,7 @@ export interface BeatProfile {
 
 /** The notes quantized to steps. */
 interface PianoRoll {
-  /** The weight of the heaviest part that sounds a pitch class, at `step * 12 + pitchClass`. */
+  /** The highest weight of a part that sounds a pitch class, at `step * 12 + pitchClass`. */
   weights: Float32Array;
   lowestNotes: Uint8Array;
 }

@@ -4,20 +4,20 @@ import { listIndexes } from '../../../utils/numbers';
 import type { MidiNote } from '../../midi/midiFile';
 import { getMaxEndTick, getMeanVelocity, getMinStartTick } from '../noteStatistics';
 import { type ChordSequence, countCards, createCardLimitError } from '../songCandidate';
-import type { Timeline } from '../timeline';
+import type { ImportTimeline } from '../timeline';
 import { type BeatGrid, createBeatGrid, getBeatIndex } from './beatGrid';
 import { createBeatProfiles } from './beatProfiles';
 import type { PathSegment } from './findBestPath';
 import { listHarmonyParts } from './harmonyParts';
 import { segmentChords } from './segmentChords';
 import { listTonalTracks } from './tonalNotes';
-import { TRIAD_TEMPLATES, voiceTriad } from './triads';
+import { TRIAD_TEMPLATES, getTriadNotes } from './triads';
 
 /** With this many chords, their changes are better evidence of the bar lines than the file's start. */
 const MIN_FULL_SONG_CHORD_COUNT = 16;
 
 /** Finds the harmony across all tracks. Throws ImportError when no song could be this long. */
-export function detectChords(timeline: Timeline): ChordSequence {
+export function detectChords(timeline: ImportTimeline): ChordSequence {
   const noteTracks = listTonalTracks(timeline);
   const notes = noteTracks.flat();
   const durationTicks = getMaxEndTick(notes) - getMinStartTick(notes);
@@ -35,7 +35,7 @@ export function detectChords(timeline: Timeline): ChordSequence {
     const addedBeats = startIndex === 0 ? leadInBeats : 0;
     const startedNotes = notesByBeat.slice(startIndex, endIndex).flat();
     return {
-      notes: voiceTriad(TRIAD_TEMPLATES[stateIndex], profiles.slice(startIndex, endIndex)),
+      notes: getTriadNotes(TRIAD_TEMPLATES[stateIndex], profiles.slice(startIndex, endIndex)),
       beats: endIndex - startIndex + addedBeats,
       velocity:
         startedNotes.length > 0 ? getMeanVelocity(startedNotes) : DEFAULT_CARD_SETTINGS.velocity,

@@ -2,7 +2,7 @@ import { findLastIndexAtMost } from '../../../utils/findLastIndexAtMost';
 import { groupItems } from '../../../utils/groupItems';
 import { getEndTick } from '../../../utils/tickRanges';
 import type { MidiEvent, MidiNote } from '../../midi/midiFile';
-import type { Timeline } from '../timeline';
+import type { ImportTimeline } from '../timeline';
 
 /** A pedalled note has decayed after this long, even when the pedal never lifts. */
 const MAX_SUSTAIN_QUARTERS = 2;
@@ -14,11 +14,15 @@ type PedalEvent = Extract<MidiEvent, { type: 'sustainPedal' }>;
 /** The notes of one channel in one track, each lasting as long as it sounds. */
 export interface HarmonyPart {
   notes: MidiNote[];
-  /** How much the part says about the harmony. The heaviest part has weight 1. */
+  /** Scales the part's chroma. Normalized so that the highest weight is 1. */
   weight: number;
 }
 
-export function listHarmonyParts({ noteTracks, events, ticksPerQuarter }: Timeline): HarmonyPart[] {
+export function listHarmonyParts({
+  noteTracks,
+  events,
+  ticksPerQuarter,
+}: ImportTimeline): HarmonyPart[] {
   const pedalChangesByChannel = groupItems(listPedalChanges(events), (event) => event.channel);
   const maxSustainTicks = MAX_SUSTAIN_QUARTERS * ticksPerQuarter;
 

@@ -1,5 +1,5 @@
 import type { MidiEvent, MidiNote } from '../../midi/midiFile';
-import type { Timeline } from '../timeline';
+import type { ImportTimeline } from '../timeline';
 
 /** A0, the lowest piano key. Sample libraries use lower notes as silent keyswitches. */
 const LOWEST_TONAL_NOTE = 21;
@@ -7,7 +7,7 @@ const LOWEST_TONAL_NOTE = 21;
 const FIRST_UNPITCHED_PROGRAM = 115;
 
 /** Omits the notes that are no part of the harmony, unless the file has no others. */
-export function listTonalTracks({ noteTracks, events }: Timeline): MidiNote[][] {
+export function listTonalTracks({ noteTracks, events }: ImportTimeline): MidiNote[][] {
   const unpitchedChannels = findUnpitchedChannels(events);
   const tonalTracks = noteTracks
     .map((notes) =>

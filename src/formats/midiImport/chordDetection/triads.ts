@@ -25,7 +25,7 @@ const TRIAD_TYPES: TriadType[] = [
   { third: 3, fifth: 6, sevenths: [], penalty: DIMINISHED_PENALTY },
 ];
 
-export interface TriadTemplate {
+interface TriadTemplate {
   type: TriadType;
   /** Pitch classes. */
   root: number;
@@ -44,7 +44,7 @@ export const TRIAD_TEMPLATES: readonly TriadTemplate[] = TRIAD_TYPES.flatMap((ty
 );
 
 /** Returns the close library voicing of a triad, with its seventh when `profiles` hold one. */
-export function voiceTriad(triad: TriadTemplate, profiles: readonly BeatProfile[]): number[] {
+export function getTriadNotes(triad: TriadTemplate, profiles: readonly BeatProfile[]): number[] {
   function sumChroma(interval: number): number {
     const pitchClass = getPitchClass(triad.root + interval);
     return profiles.reduce((total, { chroma }) => total + chroma[pitchClass], 0);

@@ -73,12 +73,12 @@ describe('transposeSong', () => {
   it('restores every note after transposing up and then down', () => {
     fc.assert(
       fc.property(songArbitrary, fc.integer({ min: 1, max: 12 }), (song, semitones) => {
-        const raised = applyTransposition(song, semitones, isUnlockedForPro);
+        const upTransposition = applyTransposition(song, semitones, isUnlockedForPro);
         const restored = applyTransposition(
-          raised.song,
+          upTransposition.song,
           -semitones,
           isUnlockedForPro,
-          raised.voicingsById,
+          upTransposition.voicingsById,
         );
         expect(restored.song).toEqual(song);
       }),

@@ -5,7 +5,7 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
  * Replaces NUL, at which expo-sqlite truncates text, and lone surrogates, which UTF-8 cannot
  * encode. The code point count is unchanged.
  */
-export function toStorableText(text: string): string {
+export function sanitizeText(text: string): string {
   return text.replace(SURROGATE_PAIR_OR_INVALID_UNIT, (match) =>
     match.length === 2 ? match : REPLACEMENT_CHARACTER,
   );
