@@ -1,3 +1,6 @@
+import type { PresetEntry } from './presetEntries';
+import { readMpcPreset } from './readMpcPreset';
+import { readXmlPreset } from './readXmlPreset';
 import { analyzeNotes } from '../../music/chords/analyzeNotes';
 import { getNotesKey, isMidiNote, normalizeNotes } from '../../music/notes';
 import {
@@ -5,14 +8,12 @@ import {
   MAX_VOICING_NAME_LENGTH,
   MAX_VOICING_NOTE_COUNT,
 } from '../../types/limits';
+import { sanitizeText } from '../../utils/sanitizeText';
 import { countCodePoints, truncateText } from '../../utils/text';
 import { decodeText } from '../decodeText';
 import { type ImportedChord, type ImportedPreset, listCountedAdjustment } from '../importedFile';
 import { ImportError } from '../importError';
 import { reduceNotes } from '../reduceNotes';
-import type { PresetEntry } from './presetEntries';
-import { readMpcPreset } from './readMpcPreset';
-import { readXmlPreset } from './readXmlPreset';
 
 /** Reads a Ripchord, Akai MPC or Scaler preset. Throws ImportError. */
 export function readPreset(bytes: Uint8Array): ImportedPreset {
@@ -23,7 +24,7 @@ export function readPreset(bytes: Uint8Array): ImportedPreset {
   }
   const entries = fileEntries
     .map(({ name, notes }) => ({
-      name: name.trim(),
+      name: sanitizeText(name.trim()),
       notes: normalizeNotes(notes).filter(isMidiNote),
     }))
     .filter(({ notes }) => notes.length > 0);

@@ -90,6 +90,10 @@ describe('readPreset', () => {
     });
   });
 
+  it('replaces NUL in a name with U+FFFD, as the database does', () => {
+    expect(importPreset(buildMpc([{ ...C_MAJOR, name: 'C\0' }])).chords[0].name).toBe('C\uFFFD');
+  });
+
   it('reduces a chord of more than 8 notes', () => {
     expect(
       importPreset(buildRipchord('name="C13" notes="36;48;55;58;62;64;66;69;72"')),
