@@ -16,6 +16,8 @@ const TOAST_ICONS: Record<ToastContent['kind'], { name: IconName; tone: Tone }> 
 };
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+/** Keeps a toast off the header's Back, Undo and Export buttons. */
+const HEADER_CLEARANCE = 64;
 
 function ThemedToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement {
   const { kind, title, detail, action } = props;
@@ -68,7 +70,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={TOAST_CONFIG}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + HEADER_CLEARANCE}
     />
   );
 }
