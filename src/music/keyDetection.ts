@@ -50,9 +50,18 @@ function detectScaleRoot(defaultScaleRoot: number, voicings: readonly Voicing[])
   });
 }
 
-/** `voicings` are in playing order. Returns null when there are none. */
-export function detectKey(voicings: readonly Voicing[]): MusicalKey | null {
-  if (voicings.length === 0) return null;
+/** The model would read each note of an imported melody as a chord root. */
+function selectChords(voicings: readonly Voicing[]): readonly Voicing[] {
+  const chords = voicings.filter(
+    memoize(({ root, notes }) => notes.some((note) => getPitchClass(note) !== root)),
+  );
+  return chords.length > 0 ? chords : voicings;
+}
+
+/** `sequence` is in playing order. Returns null when it is empty. */
+export function detectKey(sequence: readonly Voicing[]): MusicalKey | null {
+  if (sequence.length === 0) return null;
+  const voicings = selectChords(sequence);
   const triads = reduceToTriads(voicings);
   const tonic = predictTonic(classifyProgression(voicings), TRANSITION_MODEL.tonic);
   const mode = detectMode(tonic, triads, getUsedPitchClasses(voicings));

@@ -1,10 +1,15 @@
 import { formatVoicings, parseVoicings } from '../../../test/support/chordSymbols';
+import { createCustomVoicing } from '../customVoicings';
 import { createKeyFitPredicate, detectKey, formatKeyName } from '../keyDetection';
 
 function filterFittingChords(usedNames: string, candidateNames: string): string {
   return formatVoicings(
     parseVoicings(candidateNames).filter(createKeyFitPredicate(parseVoicings(usedNames))),
   );
+}
+
+function buildSingleNotes(notes: number[]) {
+  return notes.map((note) => createCustomVoicing([note], '', new Date(0)));
 }
 
 describe('detectKey', () => {
@@ -17,6 +22,15 @@ describe('detectKey', () => {
   ])('reads %s as %s', (chordNames, expectedName) => {
     const key = detectKey(parseVoicings(chordNames));
     expect(key && formatKeyName(key)).toBe(expectedName);
+  });
+
+  it('ignores single notes when there are chords', () => {
+    const voicings = [...buildSingleNotes([62, 69, 62, 69, 62, 69, 62]), ...parseVoicings('G Em')];
+    expect(detectKey(voicings)?.tonic).toBe(7);
+  });
+
+  it('uses single notes when there are no chords', () => {
+    expect(detectKey(buildSingleNotes([62, 69, 62]))?.tonic).toBe(2);
   });
 
   it('returns null when there are no voicings', () => {
