@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { wrapStorageError, type StorageError } from '../database/storageError';
-import { removeCardsWithMissingVoicings } from '../music/song/cardEdits';
+import { canRestoreSnapshot, removeCardsWithMissingVoicings } from '../music/song/cardEdits';
 import { EMPTY_HARMONY, type Harmony, updateHarmony } from '../music/song/songHarmony';
 import type { Song } from '../types/song';
 import type { Voicing } from '../types/voicing';
 import { assertStorableSong } from './data/assertStorableSong';
 import { listUnsavedDrafts, type DataContext, type SongDraft } from './data/dataContext';
 import { loadDraft, releaseSavedDrafts, saveDrafts } from './data/songDrafts';
-import { createSongHistory, type SongHistory } from './data/songHistory';
+import { createSongHistory, type HistoryDirection, type SongHistory } from './data/songHistory';
 import { reconcileSelection, type SongCursor, type SongSelection } from './data/songSelection';
 import { appendCustomVoicings, type VoicingStore } from './voicingStore';
 
@@ -87,8 +87,7 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
   }));
 
   voicingStore.subscribe(() => {
-    const { song } = store.getState();
-    if (song) store.setState({ harmony: getHarmony(song) });
+    if (session) publishSession(session);
   });
 
   function getHarmony(song: Song): Harmony {
@@ -151,14 +150,17 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
     replaceSong(session, song);
   }
 
-  function applyHistoryStep(direction: 'undo' | 'redo'): void {
-    const song = session?.history.applyStep(direction);
-    if (session && song) {
-      replaceSong(
-        session,
-        removeCardsWithMissingVoicings(song, voicingStore.getState().voicingsById),
-      );
-    }
+  function canApplyStep({ draft, history }: EditingSession, direction: HistoryDirection): boolean {
+    const snapshot = history.peekStep(direction);
+    const { voicingsById } = voicingStore.getState();
+    return snapshot !== null && canRestoreSnapshot(draft.song, snapshot, voicingsById);
+  }
+
+  function applyHistoryStep(direction: HistoryDirection): void {
+    if (!session || !canApplyStep(session, direction)) return;
+    const snapshot = session.history.applyStep(direction);
+    const { voicingsById } = voicingStore.getState();
+    replaceSong(session, removeCardsWithMissingVoicings(snapshot, voicingsById));
   }
 
   function replaceSong(openSession: EditingSession, song: Song): void {
@@ -167,11 +169,13 @@ export function createSongEditor(context: DataContext, voicingStore: VoicingStor
     publishSession(openSession);
   }
 
-  function publishSession({ draft: { song }, history }: EditingSession): void {
+  function publishSession(openSession: EditingSession): void {
+    const { song } = openSession.draft;
     store.setState((state) => ({
       song,
       harmony: getHarmony(song),
-      ...history.getAvailability(),
+      canUndo: canApplyStep(openSession, 'undo'),
+      canRedo: canApplyStep(openSession, 'redo'),
       ...reconcileSelection(state, song),
     }));
   }

@@ -1,5 +1,5 @@
 import { editSection } from './sectionEdits';
-import { type CardLocation, findCardLocation, listCardsBefore } from './songQueries';
+import { type CardLocation, findCardLocation, listCardsBefore, listSongCards } from './songQueries';
 import { applyCardChanges, type CardChanges, type CardSettings, createCard } from './songRecords';
 import type { ChordCard, Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
@@ -53,7 +53,25 @@ export function removeCard(song: Song, cardId: string): Song {
 
 /** Keeps an undo snapshot from restoring a card whose custom voicing has been deleted. */
 export function removeCardsWithMissingVoicings(song: Song, voicingsById: VoicingsById): Song {
-  return filterCards(song, ({ voicingId }) => voicingId === null || voicingsById.has(voicingId));
+  return filterCards(song, (card) => hasKnownVoicing(card, voicingsById));
+}
+
+/** False when `removeCardsWithMissingVoicings` would remove a card that `song` still has. */
+export function canRestoreSnapshot(
+  song: Song,
+  snapshot: Song,
+  voicingsById: VoicingsById,
+): boolean {
+  const invalidCards = listSongCards(snapshot).filter(
+    (card) => !hasKnownVoicing(card, voicingsById),
+  );
+  if (invalidCards.length === 0) return true;
+  const cardIds = new Set(listSongCards(song).map(({ id }) => id));
+  return !invalidCards.some(({ id }) => cardIds.has(id));
+}
+
+function hasKnownVoicing({ voicingId }: ChordCard, voicingsById: VoicingsById): boolean {
+  return voicingId === null || voicingsById.has(voicingId);
 }
 
 /** Unchanged records keep their identity. */

@@ -131,6 +131,29 @@ describe('undo and redo', () => {
   });
 });
 
+describe('after the previous voicing of a card is deleted', () => {
+  beforeEach(async () => {
+    const { voicingId } = FACTORY_CARD;
+    getState().applyEdit((song) => updateCard(song, CUSTOM_CARD.id, { voicingId }));
+    await stores.voicingStore.getState().deleteUnusedVoicings();
+  });
+
+  it('sets canUndo to false', () => {
+    expect(getState().canUndo).toBe(false);
+  });
+
+  it('keeps the card on undoEdit', async () => {
+    getState().undoEdit();
+    expect((await readSavedSong()).sections[0].cards).toHaveLength(2);
+  });
+
+  it('undoes a later edit', () => {
+    setTempo(77);
+    getState().undoEdit();
+    expect(getState().song?.tempo).toBe(SONG.tempo);
+  });
+});
+
 describe('harmony', () => {
   it('keeps its identity through an edit that changes no chord', () => {
     const { harmony } = getState();

@@ -5,12 +5,15 @@ import type { Song } from '../../types/song';
 
 const MAX_UNDO_STEP_COUNT = 100;
 
+export type HistoryDirection = 'undo' | 'redo';
+
 export interface SongHistory {
   /** Consecutive songs with the same `undoGroupId` form one step. */
   recordSong(song: Song, undoGroupId: string | undefined): void;
-  /** Returns the song after the step, or null when there is no step in `direction`. */
-  applyStep(direction: 'undo' | 'redo'): Song | null;
-  getAvailability(): { canUndo: boolean; canRedo: boolean };
+  /** The song that `applyStep` would move to, or null when there is no step in `direction`. */
+  peekStep(direction: HistoryDirection): Song | null;
+  /** Returns the song after the step. */
+  applyStep(direction: HistoryDirection): Song;
 }
 
 export function createSongHistory(initialSong: Song): SongHistory {
@@ -29,16 +32,14 @@ export function createSongHistory(initialSong: Song): SongHistory {
       actions.resume();
       lastUndoGroupId = undoGroupId;
     },
+    peekStep(direction) {
+      const { pastStates, futureStates } = store.temporal.getState();
+      return (direction === 'undo' ? pastStates : futureStates).at(-1)?.song ?? null;
+    },
     applyStep(direction) {
-      const previousState = store.getState();
       actions[direction]();
       lastUndoGroupId = undefined;
-      const state = store.getState();
-      return state === previousState ? null : state.song;
-    },
-    getAvailability() {
-      const { pastStates, futureStates } = store.temporal.getState();
-      return { canUndo: pastStates.length > 0, canRedo: futureStates.length > 0 };
+      return store.getState().song;
     },
   };
 }
