@@ -6,8 +6,8 @@ import { useEditorPane } from './chordFactory/useEditorPane';
 import { VoicingCatalog } from './chordFactory/VoicingCatalog';
 import { DiscardChangesDialog } from './voicingEditor/DiscardChangesDialog';
 import { VoicingEditor } from './voicingEditor/VoicingEditor';
+import { KeyboardAvoidingPane } from '../components/KeyboardAvoidingPane';
 import { Screen } from '../components/Screen';
-import { KeyboardAvoidingPane } from '../components/voicing/KeyboardAvoidingPane';
 import { useIsTablet } from '../hooks/useIsTablet';
 import type { Voicing } from '../types/voicing';
 
@@ -49,7 +49,7 @@ export function ChordFactoryScreen(): ReactElement {
           </View>
         )}
       </View>
-      {editorPane.isDiscardPending && (
+      {editorPane.isConfirmingDiscard && (
         <DiscardChangesDialog
           onDiscard={editorPane.confirmDiscard}
           onCancel={editorPane.cancelDiscard}

@@ -12,17 +12,17 @@ import { Screen } from '../components/Screen';
 import { usePads } from '../hooks/useStores';
 
 /** From this window width the sound controls move into the header, which makes the pads taller. */
-const WIDE_WINDOW_MIN_WIDTH = 900;
+const WIDE_WINDOW_MIN_WIDTH_PT = 900;
 
 export function JamScreen(): ReactElement {
   const hasPads = usePads((state) => state.pads.length > 0);
   const [sheetRequest, setSheetRequest] = useState<PaletteSheetRequest | null>(null);
-  const isWindowWide = useWindowDimensions().width >= WIDE_WINDOW_MIN_WIDTH;
+  const isWindowWide = useWindowDimensions().width >= WIDE_WINDOW_MIN_WIDTH_PT;
   useJamPlayback();
 
   return (
     <Screen>
-      <JamHeader onOpenMenu={() => setSheetRequest({ type: 'menu' })}>
+      <JamHeader onOpenMenu={() => setSheetRequest({ kind: 'menu' })}>
         {isWindowWide && (
           <View className="mr-2 w-1/2">
             <SoundControls />
@@ -37,7 +37,7 @@ export function JamScreen(): ReactElement {
             <PadPressHistory />
           </>
         ) : (
-          <EmptyPalette onPress={() => setSheetRequest({ type: 'templates' })} />
+          <EmptyPalette onPress={() => setSheetRequest({ kind: 'templates' })} />
         )}
       </View>
       {sheetRequest && (

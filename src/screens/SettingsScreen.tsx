@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AboutSection } from './settings/AboutSection';
 import { BackupSection } from './settings/BackupSection';
-import { PlayingSection } from './settings/PlayingSection';
+import { PlaybackSection } from './settings/PlaybackSection';
 import { ProSection } from './settings/ProSection';
 import { ThemeSection } from './settings/ThemeSection';
 import { Screen } from '../components/Screen';
@@ -17,7 +17,7 @@ export function SettingsScreen(): ReactElement {
         <View className="gap-6 px-4 pb-6 pt-1 tablet:flex-row">
           <View className="gap-6 tablet:flex-1">
             <ProSection />
-            <PlayingSection />
+            <PlaybackSection />
             <BackupSection />
           </View>
           <View className="gap-6 tablet:flex-1">

@@ -14,7 +14,7 @@ import { ImportButton } from './songList/import/ImportButton';
 import { ImportStepView } from './songList/import/ImportStepView';
 import { useFileImport } from './songList/import/useFileImport';
 import { SearchableSongList } from './songList/SearchableSongList';
-import { SongActions } from './songList/SongActions';
+import { SongRowMenu } from './songList/SongRowMenu';
 
 export function SongListScreen(): ReactElement {
   const { songListStore } = useStores();
@@ -60,7 +60,7 @@ export function SongListScreen(): ReactElement {
         </EmptyState>
       )}
       <ImportStepView fileImport={fileImport} />
-      {menuSummary && <SongActions summary={menuSummary} onClose={() => setMenuSummary(null)} />}
+      {menuSummary && <SongRowMenu summary={menuSummary} onClose={() => setMenuSummary(null)} />}
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ test('a chord from the Factory becomes a pad that plays', async ({ page }) => {
   await expect.poll(getPositionSeconds).toBeGreaterThan(1);
 });
 
-test('the chords just played become a song', async ({ page }) => {
+test('the pad press history becomes a song', async ({ page }) => {
   await openPreview(page);
   await applySunnyTemplate(page);
   for (const name of ['Am', 'F', 'G']) await pressButton(page, `${name} pad`);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { findVisibleElements, getLabel, isHostElement } from './elements';
 
-const MIN_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE_PT = 44;
 /** Piano keys are as wide as their strip allows. */
 const PIANO_KEY_LABEL_PATTERN = /^[A-G][♯♭]?-?\d$/;
 /** These native views supply their own role. */
@@ -60,8 +60,8 @@ function isFillingColumn(control) {
 function hasMinTargetSize(control) {
   // The slider package fixes the size of its native view.
   if (control.type === 'RNCSlider' || PIANO_KEY_LABEL_PATTERN.test(getLabel(control))) return true;
-  const isTooNarrow = getStyle(control).width < MIN_TARGET_SIZE;
-  const isTooShort = !isFillingColumn(control) && getMinHeight(control) < MIN_TARGET_SIZE;
+  const isTooNarrow = getStyle(control).width < MIN_TARGET_SIZE_PT;
+  const isTooShort = !isFillingColumn(control) && getMinHeight(control) < MIN_TARGET_SIZE_PT;
   return !isTooNarrow && !isTooShort;
 }
 
@@ -69,7 +69,7 @@ const CONTROL_RULES = {
   'has no role': hasRole,
   'has no label': (control) => Boolean(getLabel(control)),
   'is inside another accessible element': (control) => !hasAccessibleAncestor(control),
-  [`can be smaller than ${MIN_TARGET_SIZE} pt`]: hasMinTargetSize,
+  [`can be smaller than ${MIN_TARGET_SIZE_PT} pt`]: hasMinTargetSize,
 };
 
 /** Checks each visible control. Requires `enableNativeStyles`. */

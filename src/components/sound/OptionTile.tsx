@@ -8,8 +8,8 @@ import { CONTROL_STYLES, getControlLabel } from '../controlStyles';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const PHONE_DRAWING_WIDTH = 40;
-const TABLET_DRAWING_WIDTH = 56;
+const PHONE_DRAWING_WIDTH_PT = 40;
+const TABLET_DRAWING_WIDTH_PT = 56;
 
 interface OptionTileProps {
   label: string;
@@ -44,7 +44,7 @@ export function OptionTile({
 }: OptionTileProps): ReactElement {
   const { colors } = useTheme();
   const { className: stateClassName, tone } = getTileStyle(isSelected, isLocked);
-  const drawingWidth = useIsTablet() ? TABLET_DRAWING_WIDTH : PHONE_DRAWING_WIDTH;
+  const drawingWidth = useIsTablet() ? TABLET_DRAWING_WIDTH_PT : PHONE_DRAWING_WIDTH_PT;
 
   return (
     <Touchable

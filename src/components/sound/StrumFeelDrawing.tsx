@@ -6,7 +6,7 @@ import type { StrumFeel } from '../../types/presets';
 
 const VIEW_WIDTH = 56;
 const VIEW_HEIGHT = 32;
-const INSET = 3;
+const HORIZONTAL_INSET = 3;
 /** From the lowest note to the highest. */
 const NOTE_Y_COORDINATES = [28, 20, 12, 4];
 /** The time that the width of one strum represents. */
@@ -27,13 +27,13 @@ interface NoteLine {
 function listNoteLines(strumFeel: StrumFeel): NoteLine[] {
   const strumIndexes = strumFeel.direction === 'alt' ? [0, 1] : [0];
   const strumWidth = VIEW_WIDTH / strumIndexes.length;
-  const unitsPerMs = (VIEW_WIDTH - 2 * INSET) / VISIBLE_DURATION_MS;
+  const unitsPerMs = (VIEW_WIDTH - 2 * HORIZONTAL_INSET) / VISIBLE_DURATION_MS;
   const noteIndexes = [...NOTE_Y_COORDINATES.keys()];
 
   return strumIndexes.flatMap((strumIndex) =>
     getStrumNotes(noteIndexes, strumFeel, strumIndex, Infinity).map(({ note, offsetMs }) => ({
-      startX: strumIndex * strumWidth + INSET + offsetMs * unitsPerMs,
-      endX: (strumIndex + 1) * strumWidth - INSET,
+      startX: strumIndex * strumWidth + HORIZONTAL_INSET + offsetMs * unitsPerMs,
+      endX: (strumIndex + 1) * strumWidth - HORIZONTAL_INSET,
       y: NOTE_Y_COORDINATES[note],
     })),
   );

@@ -4,11 +4,11 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useFilteredVoicings } from './useFilteredVoicings';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { VoicingFilterChips } from './VoicingFilterChips';
 import { VoicingListEmptyState } from './VoicingListEmptyState';
 import { EMPTY_FILTER, type KeyFilter, type VoicingListFilter } from './voicingListFilter';
 import { type VoicingActions, VoicingListItem } from './VoicingListItem';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Instrument } from '../../types/song';
 import type { Voicing } from '../../types/voicing';

@@ -1,9 +1,9 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { AddVoicingSheet } from './AddVoicingSheet';
+import { CustomVoicingMenu } from './CustomVoicingMenu';
 import { CustomVoicingsHeader } from './CustomVoicingsHeader';
-import { CustomVoicingSheet } from './CustomVoicingSheet';
+import { AddVoicingSheet } from '../../components/addVoicing/AddVoicingSheet';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/TabHeader';
 import { VoicingList } from '../../components/voicing/VoicingList';
@@ -71,7 +71,7 @@ export function VoicingCatalog({
       />
       {sheetVoicing?.isFactory && <AddVoicingSheet voicing={sheetVoicing} onClose={closeSheet} />}
       {sheetVoicing && !sheetVoicing.isFactory && (
-        <CustomVoicingSheet voicing={sheetVoicing} onEdit={openVoicing} onClose={closeSheet} />
+        <CustomVoicingMenu voicing={sheetVoicing} onEdit={openVoicing} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useOpenJam } from './useOpenJam';
 import { AppText } from '../../components/AppText';
 import { Sheet } from '../../components/Sheet';
 import { VoicingUsageList } from '../../components/voicing/VoicingUsageList';
+import { useOpenJam } from '../../hooks/useOpenJam';
 import { useOpenSong } from '../../hooks/useOpenSong';
 import type { VoicingUsage } from '../../store/data/voicingUsage';
 

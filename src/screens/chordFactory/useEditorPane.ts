@@ -17,7 +17,7 @@ interface EditorPane {
   session: EditorSession;
   hasUnsavedChanges: boolean;
   /** True while an `openVoicing` call waits for `confirmDiscard` or `cancelDiscard`. */
-  isDiscardPending: boolean;
+  isConfirmingDiscard: boolean;
   /** Without `voicing`, opens the builder. */
   openVoicing: (voicing?: Voicing) => void;
   confirmDiscard: () => void;
@@ -52,7 +52,7 @@ export function useEditorPane(): EditorPane {
   return {
     session,
     hasUnsavedChanges,
-    isDiscardPending: pendingRequest !== null,
+    isConfirmingDiscard: pendingRequest !== null,
     openVoicing,
     confirmDiscard: () => startSession(pendingRequest?.voicing),
     cancelDiscard: () => setPendingRequest(null),

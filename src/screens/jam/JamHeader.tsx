@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { MidiClockButton } from './MidiClockButton';
 import { MidiStatusButton } from './MidiStatusButton';
-import { usePalette } from './usePalette';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
+import { usePalette } from '../../hooks/usePalette';
 import { detectKey, formatKeyName } from '../../music/keyDetection';
 
 interface JamHeaderProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { getPadAccessibilityProps } from './padAccessibility';
-import { PadFace } from './PadFace';
 import { usePadPreview } from './usePadPreview';
-import type { PalettePad } from './usePalette';
 import { getControlLabel } from '../../components/controlStyles';
+import { PadFace } from '../../components/pad/PadFace';
 import { Touchable } from '../../components/Touchable';
+import type { PalettePad } from '../../hooks/usePalette';
 import { useProGate } from '../../hooks/useProGate';
 
 export function LockedPad({ pad, onEdit }: { pad: PalettePad; onEdit: () => void }): ReactElement {

@@ -6,10 +6,10 @@ import { LockedPad } from './LockedPad';
 import type { PaletteSheetRequest } from './PaletteSheet';
 import { PlayablePad } from './PlayablePad';
 import { usePadActions } from './usePadActions';
-import { usePalette } from './usePalette';
 import { Chip } from '../../components/Chip';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { usePalette } from '../../hooks/usePalette';
 import { useIsPro } from '../../hooks/useStores';
 import {
   findFreeSlot,
@@ -23,7 +23,7 @@ interface PadGridProps {
   onOpenSheet: (request: PaletteSheetRequest) => void;
 }
 
-/** Pages change by button, because a swipe would sound the pad that it starts on. */
+/** Pages change by button, because a swipe would trigger the pad that it starts on. */
 export const PadGrid = memo(function PadGrid({ onOpenSheet }: PadGridProps): ReactElement {
   const palette = usePalette();
   const actions = usePadActions();
@@ -44,11 +44,11 @@ export const PadGrid = memo(function PadGrid({ onOpenSheet }: PadGridProps): Rea
         <EmptySlot
           slot={slot}
           isFirstFreeSlot={slot === firstFreeSlot}
-          onPress={() => onOpenSheet({ type: 'addPad', slot })}
+          onPress={() => onOpenSheet({ kind: 'addPad', slot })}
         />
       );
     }
-    const editPad = (): void => onOpenSheet({ type: 'editPad', padId: pad.id });
+    const editPad = (): void => onOpenSheet({ kind: 'editPad', padId: pad.id });
     if (isVoicingLocked(pad.voicing, isPro)) return <LockedPad pad={pad} onEdit={editPad} />;
     return <PlayablePad key={pad.id} pad={pad} actions={actions} onEdit={editPad} />;
   }

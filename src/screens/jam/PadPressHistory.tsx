@@ -3,12 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { SaveToSongSheet } from './SaveToSongSheet';
 import { usePadPreview } from './usePadPreview';
-import { joinVoicings } from './usePalette';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { SectionLabel } from '../../components/SectionLabel';
 import { ChordChip } from '../../components/voicing/ChordChip';
+import { joinVoicings } from '../../hooks/usePalette';
 import { usePads, useVoicings } from '../../hooks/useStores';
 import type { Voicing } from '../../types/voicing';
 

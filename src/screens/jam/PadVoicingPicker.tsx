@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { usePalette } from './usePalette';
 import { VoicingPickerSheet } from '../../components/voicing/VoicingPickerSheet';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePalette } from '../../hooks/usePalette';
 import { useIsPro, useSettings, useStores } from '../../hooks/useStores';
 import { suggestPaletteVoicings } from '../../music/chordSuggestions';
 import { getChordColor } from '../../theme/chordColors';

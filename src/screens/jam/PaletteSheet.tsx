@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { JamMenuSheet } from './JamMenuSheet';
+import { JamMenu } from './JamMenu';
 import { PadSheet } from './PadSheet';
 import { PadVoicingPicker } from './PadVoicingPicker';
 import { PaletteTemplateSheet } from './PaletteTemplateSheet';
 
 export type PaletteSheetRequest =
-  | { type: 'menu' }
-  | { type: 'templates' }
-  | { type: 'addPad'; slot: number }
-  | { type: 'editPad'; padId: string };
+  | { kind: 'menu' }
+  | { kind: 'templates' }
+  | { kind: 'addPad'; slot: number }
+  | { kind: 'editPad'; padId: string };
 
 interface PaletteSheetProps {
   request: PaletteSheetRequest;
@@ -19,20 +19,20 @@ interface PaletteSheetProps {
 
 /** The sheets that edit the palette. Opening one replaces the previous one. */
 export function PaletteSheet({ request, onOpenSheet, onClose }: PaletteSheetProps): ReactElement {
-  switch (request.type) {
+  switch (request.kind) {
     case 'menu':
       return (
-        <JamMenuSheet
-          onAddPad={(slot) => onOpenSheet({ type: 'addPad', slot })}
-          onEditPad={(padId) => onOpenSheet({ type: 'editPad', padId })}
-          onOpenTemplates={() => onOpenSheet({ type: 'templates' })}
+        <JamMenu
+          onAddPad={(slot) => onOpenSheet({ kind: 'addPad', slot })}
+          onEditPad={(padId) => onOpenSheet({ kind: 'editPad', padId })}
+          onOpenTemplates={() => onOpenSheet({ kind: 'templates' })}
           onClose={onClose}
         />
       );
     case 'templates':
       return (
         <PaletteTemplateSheet
-          onAddFirstPad={() => onOpenSheet({ type: 'addPad', slot: 0 })}
+          onAddFirstPad={() => onOpenSheet({ kind: 'addPad', slot: 0 })}
           onClose={onClose}
         />
       );

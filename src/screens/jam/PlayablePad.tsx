@@ -4,10 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { getPadAccessibilityProps } from './padAccessibility';
-import { PadFace } from './PadFace';
 import { createPadGesture } from './padGesture';
 import type { PadActions } from './usePadActions';
-import type { PalettePad } from './usePalette';
+import { PadFace } from '../../components/pad/PadFace';
+import type { PalettePad } from '../../hooks/usePalette';
 import { useSettings } from '../../hooks/useStores';
 
 interface PlayablePadProps {

@@ -24,18 +24,18 @@ export function SaveToSongSheet({ padPresses, onClose }: SaveToSongSheetProps): 
   const openSong = useOpenSong();
   const { runAction } = useAsyncAction();
 
-  function addPlayedSection(song: Song): Song {
+  function addPadPresses(song: Song): Song {
     return addPadPressesToSong(song, padPresses, { tempo, strumFeelId: strumFeel.id });
   }
 
   function writeNewSong(): Promise<Song> {
     const { summaries, addSong } = songListStore.getState();
     const name = getNewSongName(summaries.map((summary) => summary.name));
-    return addSong(addPlayedSection({ ...createSong(name, new Date()), tempo, instrument }));
+    return addSong(addPadPresses({ ...createSong(name, new Date()), tempo, instrument }));
   }
 
   async function writeExistingSong(summary: SongSummary): Promise<SongSummary> {
-    await songListStore.getState().editSong(summary.id, addPlayedSection);
+    await songListStore.getState().editSong(summary.id, addPadPresses);
     return summary;
   }
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type PalettePad, usePalette } from './usePalette';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useChordTint } from '../../hooks/useChordTint';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { type PalettePad, usePalette } from '../../hooks/usePalette';
 import { useTheme } from '../../hooks/useTheme';
 import { getAvailableSlotCount, listSlotRows } from '../../music/jam/padSlots';
 

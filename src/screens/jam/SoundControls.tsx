@@ -13,17 +13,21 @@ const SHORT_INSTRUMENT_LABELS = { ...INSTRUMENT_LABELS, electricPiano: 'E-piano'
 export function SoundControls(): ReactElement {
   const { strumFeel, tempo, instrument, isSustainEnabled } = useJamSound();
   const updateSettings = useSettings((state) => state.updateSettings);
-  const [openSheet, setOpenSheet] = useState<'strumFeel' | 'tempo' | 'instrument' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'strumFeel' | 'tempo' | 'instrument' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   return (
     <View className="flex-row gap-2 tablet:gap-3">
-      <SoundControl name="Strum" value={strumFeel.name} onPress={() => setOpenSheet('strumFeel')} />
-      <SoundControl name="Tempo" value={`${tempo} BPM`} onPress={() => setOpenSheet('tempo')} />
+      <SoundControl
+        name="Strum"
+        value={strumFeel.name}
+        onPress={() => setActiveSheet('strumFeel')}
+      />
+      <SoundControl name="Tempo" value={`${tempo} BPM`} onPress={() => setActiveSheet('tempo')} />
       <SoundControl
         name="Instrument"
         value={SHORT_INSTRUMENT_LABELS[instrument]}
-        onPress={() => setOpenSheet('instrument')}
+        onPress={() => setActiveSheet('instrument')}
       />
       <SoundControl
         name="Hold"
@@ -31,15 +35,15 @@ export function SoundControls(): ReactElement {
         isChecked={isSustainEnabled}
         onPress={() => updateSettings({ isSustainEnabled: !isSustainEnabled })}
       />
-      {openSheet === 'strumFeel' && <StrumFeelSheet onClose={closeSheet} />}
-      {openSheet === 'tempo' && (
+      {activeSheet === 'strumFeel' && <StrumFeelSheet onClose={closeSheet} />}
+      {activeSheet === 'tempo' && (
         <TempoSheet
           tempo={tempo}
           onChange={(jamTempo) => updateSettings({ jamTempo })}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'instrument' && (
+      {activeSheet === 'instrument' && (
         <InstrumentSheet
           instrument={instrument}
           onSelect={(jamInstrument) => updateSettings({ jamInstrument })}

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { PadTouch } from '../../playback/pads/touchVelocity';
 
 const HIGHLIGHT_FADE_MS = 280;
-const UNREACHABLE_PAN_DISTANCE = 10_000;
+const UNREACHABLE_PAN_DISTANCE_PT = 10_000;
 
 interface PadGestureOptions {
   testId: string;
@@ -63,7 +63,7 @@ export function createPadGesture({
   // Only a pan reports pressure. It begins on contact and never activates.
   const stylusGesture = Gesture.Pan()
     .withTestId(`${testId}-stylus`)
-    .minDistance(UNREACHABLE_PAN_DISTANCE)
+    .minDistance(UNREACHABLE_PAN_DISTANCE_PT)
     .onBegin(({ pointerType, y, stylusData }) => {
       if (pointerType === PointerType.STYLUS) startPress(y, stylusData?.pressure || null);
     });

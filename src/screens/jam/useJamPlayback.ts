@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import { useJamSound } from './useJamSound';
-import { usePalette } from './usePalette';
 import { isVoicingLocked } from '../../entitlement/locks';
+import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
 import { useIsPro, useStores } from '../../hooks/useStores';
 

@@ -11,13 +11,13 @@ import type { ProFeature } from '../../types/entitlement';
 const EXAMPLES_MIN_WINDOW_HEIGHT_PT = 720;
 
 function BenefitRow({ benefit }: { benefit: ProBenefit }): ReactElement {
-  const { graphicColor, ...surfaceStyle } = useChordTint(benefit.color);
+  const { graphicColor, ...tintStyle } = useChordTint(benefit.color);
 
   return (
     <View accessible className="flex-row items-center gap-3 tablet:gap-4">
       <View
         className="h-9 w-9 items-center justify-center rounded-control border tablet:h-12 tablet:w-12"
-        style={surfaceStyle}
+        style={tintStyle}
       >
         <Icon name={benefit.icon} color={graphicColor} />
       </View>

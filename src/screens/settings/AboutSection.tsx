@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { SettingsSection } from './SettingsSection';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowContent } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../hooks/useServices';
@@ -22,7 +22,7 @@ export function AboutSection(): ReactElement {
   const { device } = useServices();
 
   return (
-    <SettingsSection label="About">
+    <LabeledSection label="About">
       <RowGroup>
         <ActionRow
           icon="play-circle-outline"
@@ -43,6 +43,6 @@ export function AboutSection(): ReactElement {
           <AppText tone="secondary">{device.appVersion}</AppText>
         </RowContent>
       </RowGroup>
-    </SettingsSection>
+    </LabeledSection>
   );
 }

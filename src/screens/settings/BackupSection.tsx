@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { BackupSummarySheet } from './BackupSummarySheet';
-import { SettingsSection } from './SettingsSection';
 import { ActionRow } from '../../components/ActionRow';
 import { ShareRow } from '../../components/export/ShareRow';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowGroup } from '../../components/RowGroup';
 import { assertBackupSize, getBackupFileName } from '../../formats/backup/backupFormat';
 import type { RestoreSummary } from '../../formats/backup/planRestore';
@@ -35,7 +35,7 @@ export function BackupSection(): ReactElement {
   }
 
   return (
-    <SettingsSection label="Backup">
+    <LabeledSection label="Backup">
       <RowGroup>
         <ShareRow
           title="Back up"
@@ -60,6 +60,6 @@ export function BackupSection(): ReactElement {
         />
       </RowGroup>
       {summary && <BackupSummarySheet summary={summary} onClose={() => setSummary(null)} />}
-    </SettingsSection>
+    </LabeledSection>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getProStatus } from './proStatus';
-import { SettingsSection } from './SettingsSection';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowGroup } from '../../components/RowGroup';
 import { isSubscription } from '../../entitlement/isSubscription';
 import { useBillingActions } from '../../hooks/useBillingActions';
@@ -22,7 +22,7 @@ export function ProSection(): ReactElement {
   const openPaywall = (): void => navigation.navigate('Paywall', {});
 
   return (
-    <SettingsSection label="Your plan">
+    <LabeledSection label="Your plan">
       <RowGroup>
         <View className="gap-3 bg-surface p-3.5 tablet:p-5">
           <View accessible className="flex-row items-center gap-3">
@@ -56,6 +56,6 @@ export function ProSection(): ReactElement {
           onPress={restorePurchases}
         />
       </RowGroup>
-    </SettingsSection>
+    </LabeledSection>
   );
 }

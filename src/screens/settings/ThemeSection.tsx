@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SettingsSection } from './SettingsSection';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { LabeledSection } from '../../components/LabeledSection';
 import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../hooks/useStores';
 import { THEME_PRESET_IDS, THEME_PRESETS, type ThemePresetId } from '../../theme/themes';
@@ -60,7 +60,7 @@ export function ThemeSection(): ReactElement {
   const updateSettings = useSettings((state) => state.updateSettings);
 
   return (
-    <SettingsSection label="Theme">
+    <LabeledSection label="Theme">
       <View role="radiogroup" aria-label="Theme" className="flex-row flex-wrap gap-2">
         {THEME_PRESET_IDS.map((themePresetId) => (
           <ThemeSwatch
@@ -71,6 +71,6 @@ export function ThemeSection(): ReactElement {
           />
         ))}
       </View>
-    </SettingsSection>
+    </LabeledSection>
   );
 }

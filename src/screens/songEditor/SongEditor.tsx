@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ChordCardSheet } from './cardSheet/ChordCardSheet';
-import { EditorHeader } from './header/EditorHeader';
+import { SongEditorHeader } from './header/SongEditorHeader';
 import { AddSectionSheet } from './sections/AddSectionSheet';
 import { SectionChips } from './sections/SectionChips';
 import { SectionPager } from './sections/SectionPager';
@@ -44,7 +44,7 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
 
   return (
     <>
-      <EditorHeader song={song} />
+      <SongEditorHeader song={song} />
       {sections.length === 0 ? (
         <EmptyState
           icon="playlist-plus"

@@ -14,7 +14,7 @@ export function DeleteSongDialog({ summary, onClose }: DeleteSongDialogProps): R
   const deleteSong = useSongList((state) => state.deleteSong);
   const { runAction, isPending } = useAsyncAction();
 
-  function handleConfirm(): void {
+  function confirmDeletion(): void {
     void runAction("Couldn't delete the song", async () => {
       await deleteSong(summary.id);
       onClose();
@@ -28,7 +28,7 @@ export function DeleteSongDialog({ summary, onClose }: DeleteSongDialogProps): R
       confirmLabel="Delete"
       isDestructive
       isBusy={isPending}
-      onConfirm={handleConfirm}
+      onConfirm={confirmDeletion}
       onCancel={onClose}
     />
   );

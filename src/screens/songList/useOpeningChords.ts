@@ -8,17 +8,21 @@ import type { Voicing } from '../../types/voicing';
 export function useOpeningChords(summary: SongSummary): Voicing[] | null {
   const loadOpeningVoicingIds = useSongList((state) => state.loadOpeningVoicingIds);
   const voicingsById = useVoicings((state) => state.voicingsById);
-  const [loaded, setLoaded] = useState<{ songId: string; voicingIds: string[] } | null>(null);
+  const [loadResult, setLoadResult] = useState<{ songId: string; voicingIds: string[] } | null>(
+    null,
+  );
 
   // Each edit replaces `summary`. Loads resolve in call order, so the latest one wins.
   useEffect(() => {
     loadOpeningVoicingIds(summary.id).then(
-      (voicingIds) => setLoaded({ songId: summary.id, voicingIds }),
-      () => setLoaded(null),
+      (voicingIds) => setLoadResult({ songId: summary.id, voicingIds }),
+      () => setLoadResult(null),
     );
   }, [loadOpeningVoicingIds, summary]);
 
   // A recycled row still holds the result for its previous song.
-  if (loaded?.songId !== summary.id) return null;
-  return [...new Set(loaded.voicingIds)].flatMap((voicingId) => voicingsById.get(voicingId) ?? []);
+  if (loadResult?.songId !== summary.id) return null;
+  return [...new Set(loadResult.voicingIds)].flatMap(
+    (voicingId) => voicingsById.get(voicingId) ?? [],
+  );
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { AddVoicingSheet } from '../../components/addVoicing/AddVoicingSheet';
 import { Button } from '../../components/Button';
 import type { Voicing } from '../../types/voicing';
-import { AddVoicingSheet } from '../chordFactory/AddVoicingSheet';
 
 export function AddVoicingButton({ voicing }: { voicing: Voicing }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

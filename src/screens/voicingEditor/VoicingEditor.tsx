@@ -2,14 +2,14 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { DraftSummary } from './DraftSummary';
-import { EditorFooter } from './EditorFooter';
-import { EditorHeader } from './EditorHeader';
 import { NoteChips } from './NoteChips';
 import { NoteEditButtons } from './NoteEditButtons';
 import { PianoStrip } from './piano/PianoStrip';
 import { useVoicingDraft } from './useVoicingDraft';
+import { VoicingEditorFooter } from './VoicingEditorFooter';
+import { VoicingEditorHeader } from './VoicingEditorHeader';
+import { KeyboardAvoidingPane } from '../../components/KeyboardAvoidingPane';
 import { TextField } from '../../components/TextField';
-import { KeyboardAvoidingPane } from '../../components/voicing/KeyboardAvoidingPane';
 import { analyzeDraft, getDraftName, isDraftUnsaved } from '../../music/voicingDraft';
 import { getChordColor } from '../../theme/chordColors';
 import { MAX_VOICING_NAME_LENGTH } from '../../types/limits';
@@ -67,7 +67,7 @@ export function VoicingEditor({
 
   return (
     <KeyboardAvoidingPane>
-      <EditorHeader
+      <VoicingEditorHeader
         source={source}
         hasBackButton={hasBackButton}
         canUndo={draft.undoStack.length > 0}
@@ -103,7 +103,7 @@ export function VoicingEditor({
           />
         </View>
       </ScrollView>
-      <EditorFooter
+      <VoicingEditorFooter
         draft={draft}
         source={source}
         isNameValid={nameError === null}

@@ -14,7 +14,7 @@ interface DraftNotice {
   icon?: IconName;
 }
 
-/** Says where the draft is saved, why saving is locked, or which voicing has the same notes. */
+/** Reports where the draft is saved, why saving is locked, or which voicing has the same notes. */
 export function useDraftNotice(
   draft: VoicingDraft,
   source: Voicing | undefined,

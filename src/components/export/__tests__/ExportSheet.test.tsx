@@ -38,7 +38,7 @@ describe('ExportSheet', () => {
     expect(screen.getByText(/90\.5 BPM/)).toBeOnTheScreen();
   });
 
-  it('says that a song of rests has no chords', async () => {
+  it('reports that a song of rests has no chords', async () => {
     await openExportSheet(buildSongWithCards([{ voicingId: null }]));
     expect(screen.getByText('No chords yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'MIDI file' })).toBeNull();

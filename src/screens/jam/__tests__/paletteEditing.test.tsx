@@ -35,7 +35,7 @@ describe('an empty palette', () => {
     expect(queryPaywall()).toBeOnTheScreen();
   });
 
-  it('takes a single chord from the picker', async () => {
+  it('gets one pad from the voicing picker', async () => {
     await openTemplates();
     await pressButton('Pick my own chords');
     await pressButton('Add Cm, close');

@@ -57,7 +57,7 @@ describe('opening a song', () => {
     expect(listCardNames()).toEqual(['C']);
   });
 
-  it('says that a song was deleted when songId is unknown', async () => {
+  it('reports that a song was deleted when songId is unknown', async () => {
     await launchEditor(buildSong());
     await changeSongIdParam('deleted-song-id');
     expect(screen.getByText('This song was deleted')).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe('sections', () => {
     expect(listCardNames()).toEqual(['C', 'F', 'G']);
   });
 
-  it('puts a deleted section back from its toast and keeps later edits', async () => {
+  it('restores a deleted section from its toast and keeps later edits', async () => {
     await launchEditor(buildTwoSectionSong());
     await pressButton('A, section options');
     await pressButton('Delete');
@@ -209,7 +209,7 @@ describe('song settings', () => {
     expect(screen.getByText('1 bar + 1 beat')).toBeOnTheScreen();
   });
 
-  it('says that the tempo counts eighth notes in 6/8', async () => {
+  it('reports that the tempo counts eighth notes in 6/8', async () => {
     await launchEditor(buildSong({ timeSigNum: 6, timeSigDen: 8 }));
     await pressButton('Tempo');
     expect(screen.getByText(/In 6\/8 the tempo counts eighth notes/)).toBeOnTheScreen();
@@ -238,7 +238,7 @@ describe('a failed save', () => {
     return services;
   }
 
-  it('keeps the edit on screen and the stored song whole', async () => {
+  it('keeps the edit on screen and the stored song unchanged', async () => {
     const services = await editWithFullDisk();
     expect(screen.getByText(/aren't saved yet/)).toBeOnTheScreen();
     expect(screen.getByLabelText('C, 4 beats, Strum')).toBeOnTheScreen();

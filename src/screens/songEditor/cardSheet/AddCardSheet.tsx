@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { CardVoicingPicker } from './CardVoicingPicker';
-import { useAddCards } from './useAddCards';
 import { IconButton } from '../../../components/IconButton';
 import { formatLastCards } from '../../../components/song/formatLastCards';
 import { useSongEditor, useVoicings } from '../../../hooks/useStores';
 import { arrangeCardAudition } from '../../../music/arrangement/previews';
 import { getSectionIndex } from '../../../music/song/songQueries';
 import type { ChordCard, Song } from '../../../types/song';
+import { useAddCards } from '../useAddCards';
 import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 
 interface AddCardSheetProps {

@@ -4,7 +4,7 @@ import { VoicingPickerSheet } from '../../../components/voicing/VoicingPickerShe
 import { useSongEditor } from '../../../hooks/useStores';
 import type { CardPosition } from '../../../music/song/songVoicings';
 import type { Song } from '../../../types/song';
-import { useSongSuggestions } from '../assist/useSongSuggestions';
+import { useSongSuggestions } from '../harmony/useSongSuggestions';
 
 interface CardVoicingPickerProps {
   title: string;

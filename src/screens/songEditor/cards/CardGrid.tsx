@@ -10,7 +10,7 @@ import { moveCard } from '../../../music/song/cardEdits';
 import type { ChordCard, Section } from '../../../types/song';
 import { DRAG_PROPS } from '../reordering';
 
-const CARD_GAP = 8;
+const CARD_GAP_PT = 8;
 
 interface CardGridProps {
   section: Section;
@@ -52,8 +52,8 @@ export function CardGrid({
       data={cards}
       renderItem={renderCard}
       columns={columnCount}
-      rowGap={CARD_GAP}
-      columnGap={CARD_GAP}
+      rowGap={CARD_GAP_PT}
+      columnGap={CARD_GAP_PT}
       scrollableRef={scrollRef}
       hapticsEnabled={isHapticsEnabled}
       onDragEnd={({ key, toIndex }) =>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { getCardText } from './cardText';
+import { getCardText } from '../../../components/song/cardText';
 import { ChordCardFace } from '../../../components/song/ChordCardFace';
 import { Touchable } from '../../../components/Touchable';
 import { getCardMuteReason } from '../../../entitlement/locks';

@@ -26,7 +26,7 @@ function findTargetPageIndex(section: Section, target: SongCursor | null): numbe
   return getPageIndex(Math.max(cardIndex, 0));
 }
 
-/** The page turns by itself to the viewport's target and to a card that was just added. */
+/** `pageIndex` follows the viewport's target and a newly added card. */
 export function useCardPage(section: Section, viewportStore: ViewportStore): CardPage {
   const [requestedPageIndex, setPageIndex] = useState(
     () => findTargetPageIndex(section, viewportStore.getState().target) ?? 0,

@@ -10,8 +10,8 @@ import { renameSong, setSongInstrument } from '../../../music/song/songEdits';
 import { hasChords } from '../../../music/song/songQueries';
 import { MAX_SONG_NAME_LENGTH } from '../../../types/limits';
 import type { Song } from '../../../types/song';
-import { SmoothChangesRow } from '../assist/SmoothChangesRow';
-import { TransposeSheet } from '../assist/TransposeSheet';
+import { TransposeSheet } from '../harmony/TransposeSheet';
+import { VoiceLeadingRow } from '../harmony/VoiceLeadingRow';
 
 interface SongMenuProps {
   song: Song;
@@ -21,40 +21,42 @@ interface SongMenuProps {
 /** The chosen option's sheet or dialog replaces the menu. */
 export function SongMenu({ song, onClose }: SongMenuProps): ReactElement {
   const editSong = useSongEdit();
-  const [option, setOption] = useState<'rename' | 'instrument' | 'transpose' | null>(null);
+  const [overlay, setOverlay] = useState<'menu' | 'rename' | 'instrument' | 'transpose'>('menu');
 
-  if (option === 'rename') {
+  if (overlay === 'rename') {
     return (
       <RenameDialog
         title="Rename song"
         initialName={song.name}
         maxLength={MAX_SONG_NAME_LENGTH}
-        onRename={(name) => editSong((openSong) => renameSong(openSong, name))}
+        onRename={(name) => editSong((currentSong) => renameSong(currentSong, name))}
         onClose={onClose}
       />
     );
   }
-  if (option === 'instrument') {
+  if (overlay === 'instrument') {
     return (
       <InstrumentSheet
         instrument={song.instrument}
-        onSelect={(instrument) => editSong((openSong) => setSongInstrument(openSong, instrument))}
+        onSelect={(instrument) =>
+          editSong((currentSong) => setSongInstrument(currentSong, instrument))
+        }
         onClose={onClose}
       />
     );
   }
-  if (option === 'transpose') return <TransposeSheet onClose={onClose} />;
+  if (overlay === 'transpose') return <TransposeSheet onClose={onClose} />;
 
   return (
     <Sheet title={song.name} onClose={onClose}>
       <RowGroup>
-        <ActionRow icon="pencil-outline" title="Rename" onPress={() => setOption('rename')} />
+        <ActionRow icon="pencil-outline" title="Rename" onPress={() => setOverlay('rename')} />
         <ActionRow
           icon="piano"
           title="Instrument"
           description={INSTRUMENT_LABELS[song.instrument]}
           trailingIcon="chevron-right"
-          onPress={() => setOption('instrument')}
+          onPress={() => setOverlay('instrument')}
         />
         <ActionRow
           icon="swap-vertical"
@@ -62,9 +64,9 @@ export function SongMenu({ song, onClose }: SongMenuProps): ReactElement {
           description="Move the whole song to suit your voice"
           trailingIcon="chevron-right"
           isDisabled={!hasChords(song)}
-          onPress={() => setOption('transpose')}
+          onPress={() => setOverlay('transpose')}
         />
-        <SmoothChangesRow onDone={onClose} />
+        <VoiceLeadingRow onDone={onClose} />
       </RowGroup>
     </Sheet>
   );

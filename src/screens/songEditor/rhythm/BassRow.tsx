@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BassOptions } from './BassOptions';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { BassOptions } from '../../../components/sound/BassOptions';
 import { isFeatureLocked } from '../../../entitlement/locks';
 import { useProGate } from '../../../hooks/useProGate';
 import { useSongEdit } from '../../../hooks/useSongEdit';

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DrumStepCells } from './DrumStepCells';
 import { useDrumSelection } from './useDrumSelection';
 import { AppText } from '../../../components/AppText';
 import { getControlLabel } from '../../../components/controlStyles';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { DrumStepCells } from '../../../components/sound/DrumStepCells';
 import { Touchable } from '../../../components/Touchable';
 import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useIsPro } from '../../../hooks/useStores';

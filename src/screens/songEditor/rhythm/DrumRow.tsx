@@ -4,12 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { DrumPickerSheet } from './DrumPickerSheet';
 import { DrumShortcuts } from './DrumShortcuts';
-import { DrumStepCells } from './DrumStepCells';
 import { useDrumSelection } from './useDrumSelection';
 import { AppText } from '../../../components/AppText';
 import { getControlLabel } from '../../../components/controlStyles';
 import { Icon } from '../../../components/Icon';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { DrumStepCells } from '../../../components/sound/DrumStepCells';
 import { Touchable } from '../../../components/Touchable';
 import { isDrumPresetLocked } from '../../../entitlement/locks';
 import { useIsPro, useSongEditor } from '../../../hooks/useStores';

@@ -15,8 +15,8 @@ import { moveSection } from '../../../music/song/sectionEdits';
 import type { Section } from '../../../types/song';
 import { DRAG_PROPS } from '../reordering';
 
-const CHIP_GAP = 8;
-const CHIP_HEIGHTS = { phone: 44, tablet: 48 };
+const CHIP_GAP_PT = 8;
+const CHIP_HEIGHTS_PT = { phone: 44, tablet: 48 };
 /** Where the active chip starts after scrolling, as a fraction of the window width. */
 const ACTIVE_CHIP_POSITION = 0.15;
 
@@ -37,12 +37,12 @@ export function SectionChips({
   const isHapticsEnabled = useSettings((state) => state.isHapticsEnabled);
   const isMotionReduced = useReducedMotion();
   const windowWidth = useWindowDimensions().width;
-  const chipHeight = useIsTablet() ? CHIP_HEIGHTS.tablet : CHIP_HEIGHTS.phone;
+  const chipHeight = useIsTablet() ? CHIP_HEIGHTS_PT.tablet : CHIP_HEIGHTS_PT.phone;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [widthsBySectionId, setWidthsBySectionId] = useState<Record<string, number>>({});
   const activeChipOffset = sections
     .slice(0, activeIndex)
-    .reduce((offset, { id }) => offset + (widthsBySectionId[id] ?? 0) + CHIP_GAP, 0);
+    .reduce((offset, { id }) => offset + (widthsBySectionId[id] ?? 0) + CHIP_GAP_PT, 0);
   const scrollOffset = Math.max(activeChipOffset - windowWidth * ACTIVE_CHIP_POSITION, 0);
 
   const scrollToActiveChip = useCallback(() => {
@@ -90,7 +90,7 @@ export function SectionChips({
             renderItem={renderChip}
             rows={1}
             rowHeight={chipHeight}
-            columnGap={CHIP_GAP}
+            columnGap={CHIP_GAP_PT}
             overDrag="horizontal"
             autoScrollDirection="horizontal"
             scrollableRef={scrollRef}

@@ -32,10 +32,10 @@ export function SectionMenu({
 }: SectionMenuProps): ReactElement | null {
   const { songEditorStore, songListStore } = useStores();
   const editSong = useSongEdit();
-  const openSong = useSongEditor((state) => state.song);
+  const currentSong = useSongEditor((state) => state.song);
   const [isRenaming, setIsRenaming] = useState(false);
-  if (!openSong) return null;
-  const { id: songId, sections } = openSong;
+  if (!currentSong) return null;
+  const { id: songId, sections } = currentSong;
   const sectionIndex = sections.findIndex(({ id }) => id === section.id);
   const isLast = sectionIndex === sections.length - 1;
 

@@ -2,14 +2,14 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getCardColumnCount, getPagerLayout, PAGER_MARGIN, PANEL_GAP } from './pagerLayout';
+import { getCardColumnCount, getPagerLayout, PAGER_MARGIN_PT, PANEL_GAP_PT } from './pagerLayout';
 import { SectionPanel } from './SectionPanel';
 import { usePagerScroll } from './usePagerScroll';
 import type { Section } from '../../../types/song';
 import type { ViewportStore } from '../viewportStore';
 
 /** The last cell holds the trailing margin, because `scrollToIndex` ignores trailing padding. */
-const CONTENT_STYLE = { paddingLeft: PAGER_MARGIN };
+const CONTENT_STYLE = { paddingLeft: PAGER_MARGIN_PT };
 
 interface SectionPagerProps {
   sections: Section[];
@@ -38,7 +38,7 @@ export function SectionPager({
 
   const renderPanel = useCallback<ListRenderItem<Section>>(
     ({ item, index }) => {
-      const paddingRight = index === sections.length - 1 ? PAGER_MARGIN : PANEL_GAP;
+      const paddingRight = index === sections.length - 1 ? PAGER_MARGIN_PT : PANEL_GAP_PT;
       return (
         <View style={{ width: layout.panelWidth + paddingRight, height, paddingRight }}>
           {/* The key keeps a recycled cell from inheriting a page, a scroll offset or a sheet. */}
@@ -65,7 +65,7 @@ export function SectionPager({
         data={sections}
         keyExtractor={(section) => section.id}
         renderItem={renderPanel}
-        drawDistance={PAGER_MARGIN}
+        drawDistance={PAGER_MARGIN_PT}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={CONTENT_STYLE}
         showsHorizontalScrollIndicator={false}

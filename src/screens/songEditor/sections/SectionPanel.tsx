@@ -7,18 +7,18 @@ import { MutedCardsNotice } from './MutedCardsNotice';
 import { SectionHeader } from './SectionHeader';
 import { SectionMenu } from './SectionMenu';
 import type { Section } from '../../../types/song';
-import { SectionSuggestions } from '../assist/SectionSuggestions';
 import { CardGrid } from '../cards/CardGrid';
 import { CardPagination } from '../cards/CardPagination';
 import { useCardPage } from '../cards/useCardPage';
 import { useCardScroll } from '../cards/useCardScroll';
 import { AddCardSheet } from '../cardSheet/AddCardSheet';
+import { SectionSuggestions } from '../harmony/SectionSuggestions';
 import { LyricsRow } from '../lyrics/LyricsRow';
 import { BassRow } from '../rhythm/BassRow';
 import { DrumRow } from '../rhythm/DrumRow';
 import type { ViewportStore } from '../viewportStore';
 
-/** The lyrics take the height that is left over. */
+/** `LyricsRow` fills the remaining height. */
 const CONTENT_STYLE = { flexGrow: 1 };
 
 interface SectionPanelProps {
@@ -43,8 +43,8 @@ export const SectionPanel = memo(function SectionPanel({
     columnCount,
     viewportStore,
   });
-  const [openSheet, setOpenSheet] = useState<'addCard' | 'menu' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'addCard' | 'menu' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   return (
     <View
@@ -54,8 +54,8 @@ export const SectionPanel = memo(function SectionPanel({
       <SectionHeader
         section={section}
         beatsPerBar={beatsPerBar}
-        onAddCard={() => setOpenSheet('addCard')}
-        onOpenMenu={() => setOpenSheet('menu')}
+        onAddCard={() => setActiveSheet('addCard')}
+        onOpenMenu={() => setActiveSheet('menu')}
       />
       {page.pageCount > 1 && <CardPagination page={page} />}
       <Animated.ScrollView
@@ -84,8 +84,8 @@ export const SectionPanel = memo(function SectionPanel({
           <LyricsRow section={section} />
         </View>
       </Animated.ScrollView>
-      {openSheet === 'addCard' && <AddCardSheet sectionId={section.id} onClose={closeSheet} />}
-      {openSheet === 'menu' && (
+      {activeSheet === 'addCard' && <AddCardSheet sectionId={section.id} onClose={closeSheet} />}
+      {activeSheet === 'menu' && (
         <SectionMenu
           section={section}
           onSelectSection={viewportStore.getState().selectSection}

@@ -1,10 +1,10 @@
 import type { IntegerRange } from '../../../types/limits';
 
-export const PAGER_MARGIN = 16;
-export const PANEL_GAP = 8;
+export const PAGER_MARGIN_PT = 16;
+export const PANEL_GAP_PT = 8;
 /** The strip of the next panel that shows that the row scrolls. */
-const NEXT_PANEL_VISIBLE_WIDTH = 12;
-const MIN_PANEL_WIDTH = 340;
+const NEXT_PANEL_VISIBLE_WIDTH_PT = 12;
+const MIN_PANEL_WIDTH_PT = 340;
 /** Two or four columns keep four-bar phrases aligned. Widths are at 100% font scale. */
 const COLUMN_BREAKPOINTS = [
   { minPanelWidth: 680, columnCount: 4 },
@@ -20,14 +20,16 @@ export interface PagerLayout {
 
 export function getPagerLayout(windowWidth: number, sectionCount: number): PagerLayout {
   const fittingPanelCount = Math.max(
-    Math.floor((windowWidth - 2 * PAGER_MARGIN) / MIN_PANEL_WIDTH),
+    Math.floor((windowWidth - 2 * PAGER_MARGIN_PT) / MIN_PANEL_WIDTH_PT),
     1,
   );
   const visiblePanelCount = Math.min(fittingPanelCount, sectionCount);
   const trailingWidth =
-    sectionCount > visiblePanelCount ? NEXT_PANEL_VISIBLE_WIDTH : PAGER_MARGIN - PANEL_GAP;
-  const snapInterval = Math.floor((windowWidth - PAGER_MARGIN - trailingWidth) / visiblePanelCount);
-  return { panelWidth: snapInterval - PANEL_GAP, snapInterval, visiblePanelCount };
+    sectionCount > visiblePanelCount ? NEXT_PANEL_VISIBLE_WIDTH_PT : PAGER_MARGIN_PT - PANEL_GAP_PT;
+  const snapInterval = Math.floor(
+    (windowWidth - PAGER_MARGIN_PT - trailingWidth) / visiblePanelCount,
+  );
+  return { panelWidth: snapInterval - PANEL_GAP_PT, snapInterval, visiblePanelCount };
 }
 
 export function getVisibleIndexRange(layout: PagerLayout, scrollOffset: number): IntegerRange {

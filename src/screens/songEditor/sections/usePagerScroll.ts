@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getVisibleIndexRange, PAGER_MARGIN, type PagerLayout } from './pagerLayout';
+import { getVisibleIndexRange, PAGER_MARGIN_PT, type PagerLayout } from './pagerLayout';
 import type { Section } from '../../../types/song';
 import { clampToRange, isIntegerInRange } from '../../../utils/numbers';
 
@@ -42,7 +42,7 @@ export function usePagerScroll(
       isScrollingToActiveRef.current = !isVisible;
       void listRef.current?.scrollToIndex({
         index: activeIndex,
-        viewOffset: -PAGER_MARGIN,
+        viewOffset: -PAGER_MARGIN_PT,
         animated: !isMotionReduced,
       });
     }

@@ -50,7 +50,7 @@ export function MeterSheet({ song, onClose }: MeterSheetProps): ReactElement {
 
   function applyMeter(): void {
     const changeMeter = shouldRefit ? refitSongToMeter : setSongMeter;
-    if (editSong((openSong) => changeMeter(openSong, meter))) onClose();
+    if (editSong((currentSong) => changeMeter(currentSong, meter))) onClose();
   }
 
   return (

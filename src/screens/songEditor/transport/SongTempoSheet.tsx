@@ -21,7 +21,9 @@ export function SongTempoSheet({ song, onClose }: SongTempoSheetProps): ReactEle
     <TempoSheet
       tempo={song.tempo}
       hint={song.timeSigDen === 8 ? eighthNoteHint : undefined}
-      onChange={(tempo) => editSong((openSong) => setSongTempo(openSong, tempo), { undoGroupId })}
+      onChange={(tempo) =>
+        editSong((currentSong) => setSongTempo(currentSong, tempo), { undoGroupId })
+      }
       onClose={onClose}
     />
   );

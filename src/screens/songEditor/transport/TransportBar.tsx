@@ -22,8 +22,8 @@ interface TransportBarProps {
 
 export function TransportBar({ song, activeSection, actions }: TransportBarProps): ReactElement {
   const isTablet = useIsTablet();
-  const [openSheet, setOpenSheet] = useState<'tempo' | 'meter' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'tempo' | 'meter' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   return (
     <View className="flex-row items-center gap-1.5 px-4 py-2 tablet:gap-3 tablet:py-4">
@@ -37,15 +37,15 @@ export function TransportBar({ song, activeSection, actions }: TransportBarProps
         accessibilityLabel="Tempo"
         value={String(song.tempo)}
         unit="BPM"
-        onPress={() => setOpenSheet('tempo')}
+        onPress={() => setActiveSheet('tempo')}
       />
       <TransportButton
         accessibilityLabel="Time signature"
         value={formatMeter(song)}
-        onPress={() => setOpenSheet('meter')}
+        onPress={() => setActiveSheet('meter')}
       />
-      {openSheet === 'tempo' && <SongTempoSheet song={song} onClose={closeSheet} />}
-      {openSheet === 'meter' && <MeterSheet song={song} onClose={closeSheet} />}
+      {activeSheet === 'tempo' && <SongTempoSheet song={song} onClose={closeSheet} />}
+      {activeSheet === 'meter' && <MeterSheet song={song} onClose={closeSheet} />}
     </View>
   );
 }

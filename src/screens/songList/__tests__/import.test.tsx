@@ -141,7 +141,7 @@ describe('preset import', () => {
     expect(screen.getByText('Glass')).toBeOnTheScreen();
   });
 
-  it('says that a second import adds nothing', async () => {
+  it('reports that a second import adds nothing', async () => {
     const services = await launchAndImport(PRESET_FILE);
     await pressButton('Close');
     await importFile(services, 'Sketch.progression', PRESET_FILE);

@@ -30,14 +30,14 @@ function ChordLabel({ chord }: { chord: NamedChord }): ReactElement {
 /** The names of the first few `chords`, in their colours. A run of one chord shows once. */
 export function ChordStrip({ chords }: { chords: readonly NamedChord[] }): ReactElement {
   const visibleCount = useIsTablet() ? TABLET_CHORD_COUNT : PHONE_CHORD_COUNT;
-  const changes = chords.filter(({ name }, index) => name !== chords[index - 1]?.name);
+  const chordChanges = chords.filter(({ name }, index) => name !== chords[index - 1]?.name);
 
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
-      {changes.slice(0, visibleCount).map((chord, index) => (
+      {chordChanges.slice(0, visibleCount).map((chord, index) => (
         <ChordLabel key={index} chord={chord} />
       ))}
-      {changes.length > visibleCount && (
+      {chordChanges.length > visibleCount && (
         <AppText aria-hidden variant="control" tone="secondary">
           …
         </AppText>

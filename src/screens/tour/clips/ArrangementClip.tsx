@@ -6,13 +6,13 @@ import { ignorePress } from './ignorePress';
 import { PlayheadLine } from './PlayheadLine';
 import { Chip } from '../../../components/Chip';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { getCardText } from '../../../components/song/cardText';
 import { ChordCardFace } from '../../../components/song/ChordCardFace';
+import { BassOptions } from '../../../components/sound/BassOptions';
+import { DrumStepCells } from '../../../components/sound/DrumStepCells';
 import { getDrumPreset } from '../../../seed/factoryPresets';
 import { getChordColor } from '../../../theme/chordColors';
 import type { ChordCard } from '../../../types/song';
-import { getCardText } from '../../songEditor/cards/cardText';
-import { BassOptions } from '../../songEditor/rhythm/BassOptions';
-import { DrumStepCells } from '../../songEditor/rhythm/DrumStepCells';
 import { type ClipProps, getFactoryVoicing } from '../clipTimeline';
 
 const CARD_STAGGER_MS = 70;

@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, withSpring, ZoomIn } from 'react-native-rea
 
 import { ignorePress } from './ignorePress';
 import { TouchIndicator } from './TouchIndicator';
+import { PadFace } from '../../../components/pad/PadFace';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ChordChip } from '../../../components/voicing/ChordChip';
 import { getChordColor } from '../../../theme/chordColors';
 import { VELOCITY_RANGE } from '../../../types/limits';
 import type { Voicing } from '../../../types/voicing';
-import { PadFace } from '../../jam/PadFace';
 import { type ClipProps, getFactoryVoicing } from '../clipTimeline';
 
 const PRESSED_SCALE = 0.95;

@@ -87,7 +87,7 @@ describe('saving a new voicing', () => {
     expect(await loadCustomVoicings(services)).toHaveLength(1);
   });
 
-  it('says where the voicing is stored', async () => {
+  it('reports where the voicing is stored', async () => {
     await launchFactoryVoicingEditor();
 
     await pressButton('Save as Custom');

@@ -39,11 +39,13 @@ export function getOffsetForChange(
 ): number {
   if (notes.length === 0) return getKeyBounds(MIDDLE_C).left;
 
-  const noteRuns = notes.map((_, index) => takeFittingNotes(notes.slice(index), visibleKeyCount));
-  const longestFirst = noteRuns.sort((left, right) => right.length - left.length);
+  const noteRuns = notes.map((_, index) =>
+    filterNotesInViewport(notes.slice(index), visibleKeyCount),
+  );
+  const runsByDescendingLength = noteRuns.sort((left, right) => right.length - left.length);
   const visibleNotes =
-    longestFirst.find((run) => run.some((note) => !previousNotes.includes(note))) ??
-    longestFirst[0];
+    runsByDescendingLength.find((run) => run.some((note) => !previousNotes.includes(note))) ??
+    runsByDescendingLength[0];
 
   const left = getLeftEdge(Math.min(...visibleNotes));
   const right = getRightEdge(Math.max(...visibleNotes));
@@ -63,7 +65,7 @@ function getRightEdge(note: number): number {
   return Math.ceil(getKeyBounds(note).left) + 1;
 }
 
-function takeFittingNotes(sortedNotes: readonly number[], visibleKeyCount: number): number[] {
+function filterNotesInViewport(sortedNotes: readonly number[], visibleKeyCount: number): number[] {
   const maxRightEdge = getLeftEdge(sortedNotes[0]) + visibleKeyCount;
   return sortedNotes.filter((note) => getRightEdge(note) <= maxRightEdge);
 }

@@ -28,7 +28,7 @@ describe('drum row', () => {
     expect(audio.getPlayingPlayers()[0].durationMs).toBeGreaterThanOrEqual(4000);
   });
 
-  it('says why a locked pattern is muted', async () => {
+  it('reports why a locked pattern is muted', async () => {
     await launchWithSection({ drumPresetId: 'funk' });
     expect(screen.getByText('Muted: this pattern needs Pro.')).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('bass row', () => {
     expect(queryPaywall()).toBeOnTheScreen();
   });
 
-  it('says why locked bass is muted', async () => {
+  it('reports why locked bass is muted', async () => {
     await launchWithSection({ bassEnabled: true });
     expect(screen.getByText('Muted: bass needs Pro.')).toBeOnTheScreen();
   });

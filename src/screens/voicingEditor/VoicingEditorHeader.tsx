@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackHeader } from '../../components/StackHeader';
 import type { Voicing } from '../../types/voicing';
 
-interface EditorHeaderProps {
+interface VoicingEditorHeaderProps {
   source: Voicing | undefined;
   hasBackButton: boolean;
   canUndo: boolean;
@@ -18,12 +18,12 @@ function getTitle(source: Voicing | undefined): string {
   return source.isFactory ? 'Chord details' : source.name;
 }
 
-export function EditorHeader({
+export function VoicingEditorHeader({
   source,
   hasBackButton,
   canUndo,
   onUndo,
-}: EditorHeaderProps): ReactElement {
+}: VoicingEditorHeaderProps): ReactElement {
   const title = getTitle(source);
   const undoButton = (
     <IconButton icon="undo" accessibilityLabel="Undo" isDisabled={!canUndo} onPress={onUndo} />

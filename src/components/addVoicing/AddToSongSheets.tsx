@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { SectionPickerSheet } from './SectionPickerSheet';
-import { SongPickerSheet } from '../../components/song/SongPickerSheet';
 import { getNewCardSettings } from '../../entitlement/unlockedSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOpenSong } from '../../hooks/useOpenSong';
@@ -12,6 +11,7 @@ import { createSection, createSong } from '../../music/song/songRecords';
 import { showToast } from '../../services/toast';
 import type { Section, Song, SongSummary } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
+import { SongPickerSheet } from '../song/SongPickerSheet';
 
 const FAILURE_TITLE = "Couldn't add to the song";
 
@@ -40,7 +40,7 @@ export function AddToSongSheets({ voicing, onAdded, onClose }: AddToSongSheetsPr
     );
   }
 
-  function confirmAddition(song: Song, section: Section): void {
+  function finishAddition(song: Song, section: Section): void {
     onAdded();
     showToast({
       kind: 'success',
@@ -55,14 +55,14 @@ export function AddToSongSheets({ voicing, onAdded, onClose }: AddToSongSheetsPr
     const song = createSong(getNewSongName(summaries.map(({ name }) => name)), new Date());
     const [section] = song.sections;
     await addSong(appendCard(song, section));
-    confirmAddition(song, section);
+    finishAddition(song, section);
   }
 
   async function addToSection(song: Song, section: Section): Promise<void> {
     await songListStore
       .getState()
-      .editSong(song.id, (latestSong) => appendCard(latestSong, section));
-    confirmAddition(song, section);
+      .editSong(song.id, (currentSong) => appendCard(currentSong, section));
+    finishAddition(song, section);
   }
 
   async function selectSong(summary: SongSummary): Promise<void> {

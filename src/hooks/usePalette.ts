@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { usePads, useVoicings } from '../../hooks/useStores';
-import type { JamPad } from '../../types/jam';
-import type { Voicing, VoicingsById } from '../../types/voicing';
+import { usePads, useVoicings } from './useStores';
+import type { JamPad } from '../types/jam';
+import type { Voicing, VoicingsById } from '../types/voicing';
 
 export interface PalettePad extends JamPad {
   voicing: Voicing;

@@ -14,7 +14,7 @@ import { showToast } from '../../services/toast';
 import { MAX_SONG_NAME_LENGTH } from '../../types/limits';
 import type { Song, SongSummary } from '../../types/song';
 
-interface SongActionsProps {
+interface SongRowMenuProps {
   summary: SongSummary;
   onClose: () => void;
 }
@@ -22,7 +22,7 @@ interface SongActionsProps {
 type ActiveOverlay = { kind: 'menu' | 'rename' | 'delete' } | { kind: 'export'; song: Song };
 
 /** A song's menu, which is replaced by the dialog or sheet of the chosen action. */
-export function SongActions({ summary, onClose }: SongActionsProps): ReactElement {
+export function SongRowMenu({ summary, onClose }: SongRowMenuProps): ReactElement {
   const { songListStore } = useStores();
   const openSong = useOpenSong();
   const { runAction } = useAsyncAction();

@@ -9,9 +9,9 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SuggestionRow } from '../../../components/voicing/SuggestionRow';
 import { useSongEditor } from '../../../hooks/useStores';
 import type { Section, Song } from '../../../types/song';
-import { useAddCards } from '../cardSheet/useAddCards';
+import { useAddCards } from '../useAddCards';
 
-function NextChordRow({ song, section }: { song: Song; section: Section }): ReactElement {
+function ChordSuggestionRow({ song, section }: { song: Song; section: Section }): ReactElement {
   const position = { sectionId: section.id, cardIndex: section.cards.length };
   const suggestions = useSongSuggestions(song, position);
   const addCards = useAddCards(section.id);
@@ -46,7 +46,7 @@ export function SectionSuggestions({ section }: { section: Section }): ReactElem
       )}
       <View className="gap-2">
         <SectionLabel label="Try next" />
-        <NextChordRow song={song} section={section} />
+        <ChordSuggestionRow song={song} section={section} />
       </View>
       {isTemplateSheetOpen && (
         <ProgressionTemplateSheet

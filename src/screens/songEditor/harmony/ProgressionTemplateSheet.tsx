@@ -5,7 +5,7 @@ import { ProgressionTemplateRow } from './ProgressionTemplateRow';
 import { Sheet } from '../../../components/Sheet';
 import { useSongEditor } from '../../../hooks/useStores';
 import { type ChordTemplate, listProgressionTemplates } from '../../../music/chordTemplates';
-import { useAddCards } from '../cardSheet/useAddCards';
+import { useAddCards } from '../useAddCards';
 
 interface ProgressionTemplateSheetProps {
   sectionId: string;

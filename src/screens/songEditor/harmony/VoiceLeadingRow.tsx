@@ -16,7 +16,7 @@ import { showFailureToast } from '../../../services/failureMessages';
 import { showToast } from '../../../services/toast';
 import { formatCount } from '../../../utils/text';
 
-export function SmoothChangesRow({ onDone }: { onDone: () => void }): ReactElement {
+export function VoiceLeadingRow({ onDone }: { onDone: () => void }): ReactElement {
   const { songEditorStore, songListStore, voicingStore } = useStores();
   const editSong = useSongEdit();
   const runWhenUnlocked = useProGate();

@@ -8,19 +8,19 @@ import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePads } from '../../hooks/useStores';
 
-interface JamMenuSheetProps {
+interface JamMenuProps {
   onAddPad: (slot: number) => void;
   onEditPad: (padId: string) => void;
   onOpenTemplates: () => void;
   onClose: () => void;
 }
 
-export function JamMenuSheet({
+export function JamMenu({
   onAddPad,
   onEditPad,
   onOpenTemplates,
   onClose,
-}: JamMenuSheetProps): ReactElement {
+}: JamMenuProps): ReactElement {
   const hasPads = usePads((state) => state.pads.length > 0);
   const setPalette = usePads((state) => state.setPalette);
   const { runAction } = useAsyncAction();

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { SettingsSection } from './SettingsSection';
 import { ActionRow } from '../../components/ActionRow';
+import { LabeledSection } from '../../components/LabeledSection';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useStores';
 
-export function PlayingSection(): ReactElement {
+export function PlaybackSection(): ReactElement {
   const navigation = useNavigation();
   const { device } = useServices();
   const isHapticsEnabled = useSettings((state) => state.isHapticsEnabled);
@@ -21,7 +21,7 @@ export function PlayingSection(): ReactElement {
   }
 
   return (
-    <SettingsSection label="Playing">
+    <LabeledSection label="Playing">
       <RowGroup>
         <ActionRow
           icon="midi-port"
@@ -42,6 +42,6 @@ export function PlayingSection(): ReactElement {
         icon="headphones"
         message="Sound arriving late? Bluetooth headphones and speakers add a delay. Use the built-in speaker or wired headphones to play in time."
       />
-    </SettingsSection>
+    </LabeledSection>
   );
 }

@@ -9,17 +9,17 @@ import { StackHeader } from '../../../components/StackHeader';
 import { useSongEditor } from '../../../hooks/useStores';
 import type { Song } from '../../../types/song';
 
-export function EditorHeader({ song }: { song: Song }): ReactElement {
+export function SongEditorHeader({ song }: { song: Song }): ReactElement {
   const canUndo = useSongEditor((state) => state.canUndo);
   const canRedo = useSongEditor((state) => state.canRedo);
   const undoEdit = useSongEditor((state) => state.undoEdit);
   const redoEdit = useSongEditor((state) => state.redoEdit);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'export' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   return (
     <>
-      <StackHeader title={<SongTitle song={song} onPress={() => setOpenSheet('menu')} />}>
+      <StackHeader title={<SongTitle song={song} onPress={() => setActiveSheet('menu')} />}>
         <View className="-ml-2 flex-row tablet:gap-2">
           <IconButton
             icon="undo"
@@ -38,12 +38,12 @@ export function EditorHeader({ song }: { song: Song }): ReactElement {
           <IconButton
             icon="export-variant"
             accessibilityLabel="Export"
-            onPress={() => setOpenSheet('export')}
+            onPress={() => setActiveSheet('export')}
           />
         </View>
       </StackHeader>
-      {openSheet === 'menu' && <SongMenu song={song} onClose={closeSheet} />}
-      {openSheet === 'export' && <ExportSheet song={song} onClose={closeSheet} />}
+      {activeSheet === 'menu' && <SongMenu song={song} onClose={closeSheet} />}
+      {activeSheet === 'export' && <ExportSheet song={song} onClose={closeSheet} />}
     </>
   );
 }

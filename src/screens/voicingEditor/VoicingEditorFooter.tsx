@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { isDraftUnsaved } from '../../music/voicingDraft';
 
 /** Offers to save a draft, and to use a voicing that is already stored. */
-export function EditorFooter(saveProps: SaveButtonsProps): ReactElement {
+export function VoicingEditorFooter(saveProps: SaveButtonsProps): ReactElement {
   const { draft, source } = saveProps;
   const notice = useDraftNotice(draft, source);
   const storedVoicing = isDraftUnsaved(draft, source) ? undefined : source;

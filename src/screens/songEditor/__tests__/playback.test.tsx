@@ -202,7 +202,7 @@ describe('after Pro lapses', () => {
     return services;
   }
 
-  it('says why each card is muted', async () => {
+  it('reports why each card is muted', async () => {
     await launchAndEndPro();
     expect(screen.getByText('Chord needs Pro')).toBeOnTheScreen();
     expect(screen.getByText('Arp needs Pro')).toBeOnTheScreen();

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionLabel } from '../../components/SectionLabel';
+import { SectionLabel } from './SectionLabel';
 
-interface SettingsSectionProps {
+interface LabeledSectionProps {
   label: string;
   children: ReactNode;
 }
 
-export function SettingsSection({ label, children }: SettingsSectionProps): ReactElement {
+export function LabeledSection({ label, children }: LabeledSectionProps): ReactElement {
   return (
     <View className="gap-3">
       <SectionLabel label={label} />

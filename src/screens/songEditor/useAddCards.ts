@@ -1,7 +1,7 @@
-import { getNewCardSettings } from '../../../entitlement/unlockedSettings';
-import { useSongEdit } from '../../../hooks/useSongEdit';
-import { useStores } from '../../../hooks/useStores';
-import { addCards } from '../../../music/song/cardEdits';
+import { getNewCardSettings } from '../../entitlement/unlockedSettings';
+import { useSongEdit } from '../../hooks/useSongEdit';
+import { useStores } from '../../hooks/useStores';
+import { addCards } from '../../music/song/cardEdits';
 
 /**
  * The returned function appends a card for each voicing ID (null for a rest) as one undo step.

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { getPadFaceColors } from './padFaceColors';
-import { Icon } from '../../components/Icon';
 import { useTheme } from '../../hooks/useTheme';
 import type { Voicing } from '../../types/voicing';
+import { Icon } from '../Icon';
 
 interface PadFaceProps {
   voicing: Pick<Voicing, 'name' | 'mood'>;
@@ -15,7 +15,7 @@ interface PadFaceProps {
 }
 
 /** Below this window side, even a tablet's pads are too small for the large type. */
-const LARGE_TYPE_MIN_WINDOW_SIDE = 740;
+const LARGE_TYPE_MIN_WINDOW_SIDE_PT = 740;
 /** A name up to this length shrinks to fit, because a chord symbol must not break in two. */
 const MAX_SINGLE_LINE_NAME_LENGTH = 10;
 const MAX_NAME_LINE_COUNT = 5;
@@ -38,7 +38,7 @@ export function PadFace({
 }: PadFaceProps): ReactElement {
   const theme = useTheme();
   const { width, height } = useWindowDimensions();
-  const isLarge = Math.min(width, height) >= LARGE_TYPE_MIN_WINDOW_SIDE;
+  const isLarge = Math.min(width, height) >= LARGE_TYPE_MIN_WINDOW_SIDE_PT;
   const colors = getPadFaceColors(color, { isHighlighted, isLocked }, theme);
 
   return (

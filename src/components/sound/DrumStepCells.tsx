@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasDrumHit, listBarStepIndexes } from '../../../music/arrangement/drumPatterns';
-import { getTicksPerBeat, TICKS_PER_SIXTEENTH } from '../../../music/timing';
-import { DRUM_VOICES, type DrumPreset, type DrumVoice } from '../../../types/presets';
-import type { Meter } from '../../../types/song';
+import { hasDrumHit, listBarStepIndexes } from '../../music/arrangement/drumPatterns';
+import { getTicksPerBeat, TICKS_PER_SIXTEENTH } from '../../music/timing';
+import { DRUM_VOICES, type DrumPreset, type DrumVoice } from '../../types/presets';
+import type { Meter } from '../../types/song';
 
 interface DrumStepCellsProps {
   drumPreset: DrumPreset;

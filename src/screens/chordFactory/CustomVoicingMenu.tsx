@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { AddVoicingSheet } from './AddVoicingSheet';
 import { DeleteVoicingDialog } from './DeleteVoicingDialog';
 import { VoicingInUseSheet } from './VoicingInUseSheet';
 import { ActionRow } from '../../components/ActionRow';
+import { AddVoicingSheet } from '../../components/addVoicing/AddVoicingSheet';
 import { RenameDialog } from '../../components/RenameDialog';
 import { RowGroup } from '../../components/RowGroup';
 import { isVoicingLocked } from '../../entitlement/locks';
@@ -16,26 +16,26 @@ import { isVoicingInUse } from '../../store/voicingStore';
 import { MAX_VOICING_NAME_LENGTH } from '../../types/limits';
 import type { Voicing } from '../../types/voicing';
 
-type Step =
-  { name: 'menu' | 'rename' | 'confirmDeletion' } | { name: 'inUse'; usage: VoicingUsage };
+type ActiveOverlay =
+  { kind: 'menu' | 'rename' | 'confirmDeletion' } | { kind: 'inUse'; usage: VoicingUsage };
 
-interface CustomVoicingSheetProps {
+interface CustomVoicingMenuProps {
   voicing: Voicing;
   onEdit: (voicing: Voicing) => void;
   onClose: () => void;
 }
 
 /** The menu of a custom voicing. Rename and Delete stay available while the voicing is locked. */
-export function CustomVoicingSheet({
+export function CustomVoicingMenu({
   voicing,
   onEdit,
   onClose,
-}: CustomVoicingSheetProps): ReactElement {
+}: CustomVoicingMenuProps): ReactElement {
   const { voicingStore } = useStores();
   const runWhenUnlocked = useProGate();
   const { runAction } = useAsyncAction();
   const isLocked = isVoicingLocked(voicing, useIsPro());
-  const [step, setStep] = useState<Step>({ name: 'menu' });
+  const [overlay, setOverlay] = useState<ActiveOverlay>({ kind: 'menu' });
 
   function editVoicing(): void {
     onClose();
@@ -53,11 +53,11 @@ export function CustomVoicingSheet({
   function requestDeletion(): void {
     void runAction("Couldn't check where this chord is used", async () => {
       const usage = await voicingStore.getState().findVoicingUsage(voicing.id);
-      setStep(isVoicingInUse(usage) ? { name: 'inUse', usage } : { name: 'confirmDeletion' });
+      setOverlay(isVoicingInUse(usage) ? { kind: 'inUse', usage } : { kind: 'confirmDeletion' });
     });
   }
 
-  switch (step.name) {
+  switch (overlay.kind) {
     case 'rename':
       return (
         <RenameDialog
@@ -71,7 +71,9 @@ export function CustomVoicingSheet({
     case 'confirmDeletion':
       return <DeleteVoicingDialog voicing={voicing} onClose={onClose} />;
     case 'inUse':
-      return <VoicingInUseSheet voicingName={voicing.name} usage={step.usage} onClose={onClose} />;
+      return (
+        <VoicingInUseSheet voicingName={voicing.name} usage={overlay.usage} onClose={onClose} />
+      );
     case 'menu':
       return (
         <AddVoicingSheet voicing={voicing} onClose={onClose}>
@@ -85,7 +87,7 @@ export function CustomVoicingSheet({
             <ActionRow
               icon="pencil-outline"
               title="Rename"
-              onPress={() => setStep({ name: 'rename' })}
+              onPress={() => setOverlay({ kind: 'rename' })}
             />
             <ActionRow
               icon="content-copy"

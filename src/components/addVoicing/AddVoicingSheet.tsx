@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AddToJamRow } from './AddToJamRow';
 import { AddToSongRow } from './AddToSongRow';
-import { PlayButton } from '../../components/PlayButton';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
-import { playVoicing } from '../../components/voicing/voicingPreview';
 import { useSettings, useStores } from '../../hooks/useStores';
 import { formatVoicingDescription } from '../../music/voicingLabels';
 import { getChordColor } from '../../theme/chordColors';
 import type { Voicing } from '../../types/voicing';
+import { PlayButton } from '../PlayButton';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
+import { playVoicing } from '../voicing/voicingPreview';
 
 interface AddVoicingSheetProps {
   voicing: Voicing;

@@ -1,8 +1,8 @@
-import type { CardMuteReason } from '../../../entitlement/locks';
-import { getStrumFeel } from '../../../seed/factoryPresets';
-import type { ChordCard } from '../../../types/song';
-import type { Voicing } from '../../../types/voicing';
-import { formatCount } from '../../../utils/text';
+import type { CardMuteReason } from '../../entitlement/locks';
+import { getStrumFeel } from '../../seed/factoryPresets';
+import type { ChordCard } from '../../types/song';
+import type { Voicing } from '../../types/voicing';
+import { formatCount } from '../../utils/text';
 
 interface CardText {
   title: string;

@@ -51,7 +51,7 @@ describe('a section of 2,000 cards', () => {
 });
 
 describe('a section of two pages', () => {
-  it('turns the page with the playhead', async () => {
+  it('shows the page that the playhead enters', async () => {
     await launchEditor(buildLongSong(52));
     await pressButton('Dm, 1 beat, Strum');
     await pressButton('Close');
@@ -60,7 +60,7 @@ describe('a section of two pages', () => {
     expect(screen.getByText('Page 2 of 2')).toBeOnTheScreen();
   });
 
-  it('turns to a card added after a full page', async () => {
+  it('shows the page of a card added after a full page', async () => {
     await launchEditor(buildLongSong(48));
     await pressButton('Dm, 1 beat, Strum');
     await pressButton('Duplicate');

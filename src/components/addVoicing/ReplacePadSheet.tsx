@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Sheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
 import { isVoicingLocked } from '../../entitlement/locks';
+import type { PalettePad } from '../../hooks/usePalette';
 import { useIsPro } from '../../hooks/useStores';
-import { PadFace } from '../jam/PadFace';
-import type { PalettePad } from '../jam/usePalette';
+import { PadFace } from '../pad/PadFace';
+import { Sheet } from '../Sheet';
+import { Touchable } from '../Touchable';
 
 interface ReplacePadSheetProps {
   /** One pad for each slot of the grid, ascending by slot. */

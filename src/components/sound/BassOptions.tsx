@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { OptionTile } from '../../../components/sound/OptionTile';
-import { type PianoRoll, PianoRollDrawing } from '../../../components/sound/PianoRollDrawing';
-import { BASS_PATTERNS, type BassPattern } from '../../../types/song';
+import { Icon } from '../Icon';
+import { OptionTile } from './OptionTile';
+import { type PianoRoll, PianoRollDrawing } from './PianoRollDrawing';
+import { BASS_PATTERNS, type BassPattern } from '../../types/song';
 
 const BASS_PATTERN_LABELS: Record<BassPattern, string> = {
   root: 'Root',

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { AddToSongSheets } from './AddToSongSheets';
-import { ActionRow } from '../../components/ActionRow';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useProGate } from '../../hooks/useProGate';
 import { useIsPro } from '../../hooks/useStores';
 import type { Voicing } from '../../types/voicing';
+import { ActionRow } from '../ActionRow';
 
 interface AddToSongRowProps {
   voicing: Voicing;

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { ReplacePadSheet } from './ReplacePadSheet';
-import { useOpenJam } from './useOpenJam';
-import { ActionRow } from '../../components/ActionRow';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useOpenJam } from '../../hooks/useOpenJam';
+import { type PalettePad, usePalette } from '../../hooks/usePalette';
 import { useProGate } from '../../hooks/useProGate';
 import { useIsPro, useStores } from '../../hooks/useStores';
 import { getAvailableSlotCount } from '../../music/jam/padSlots';
@@ -13,7 +13,7 @@ import { showToast } from '../../services/toast';
 import { getChordColor } from '../../theme/chordColors';
 import { getReplacementPadColor } from '../../theme/padColor';
 import type { Voicing } from '../../types/voicing';
-import { type PalettePad, usePalette } from '../jam/usePalette';
+import { ActionRow } from '../ActionRow';
 
 interface AddToJamRowProps {
   voicing: Voicing;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ActionRow } from '../../components/ActionRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
-import { formatLastCards } from '../../components/song/formatLastCards';
 import { useVoicings } from '../../hooks/useStores';
 import type { Section, Song } from '../../types/song';
+import { ActionRow } from '../ActionRow';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
+import { formatLastCards } from '../song/formatLastCards';
 
 interface SectionPickerSheetProps {
   song: Song;
