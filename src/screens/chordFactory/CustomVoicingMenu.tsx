@@ -43,7 +43,7 @@ export function CustomVoicingMenu({
   }
 
   function duplicateVoicing(): void {
-    void runAction("Couldn't duplicate this chord", async () => {
+    void runAction("Couldn't duplicate the chord", async () => {
       const copy = await voicingStore.getState().duplicateVoicing(voicing.id);
       onClose();
       showToast({ kind: 'success', title: `Added ${copy.name} to My Chords` });

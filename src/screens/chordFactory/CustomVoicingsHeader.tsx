@@ -46,7 +46,7 @@ export function CustomVoicingsHeader(): ReactElement {
       {pendingDeletionCount !== null && (
         <ConfirmDialog
           title={`Delete ${formatCount(pendingDeletionCount, 'unused chord')}?`}
-          message="This deletes every chord of yours that no song or pad uses, even those hidden by your search. It can't be undone."
+          message="Every chord of yours that no song or pad uses will be deleted, even those hidden by your search. This can't be undone."
           confirmLabel="Delete"
           isDestructive
           isBusy={isPending}

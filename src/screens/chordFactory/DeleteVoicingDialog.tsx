@@ -16,7 +16,7 @@ export function DeleteVoicingDialog({ voicing, onClose }: DeleteVoicingDialogPro
   const { runAction, isPending } = useAsyncAction();
 
   function confirmDeletion(): void {
-    void runAction("Couldn't delete this chord", async () => {
+    void runAction("Couldn't delete the chord", async () => {
       await deleteVoicing(voicing.id);
       onClose();
       showToast({ kind: 'success', title: `Deleted ${voicing.name}` });

@@ -52,7 +52,7 @@ export function PaletteTemplateSheet({
   }
 
   function applyTemplate({ voicings }: ChordTemplate): void {
-    void runAction("Couldn't add these chords", async () => {
+    void runAction("Couldn't add the chords", async () => {
       await setPalette(
         voicings.map(({ id, root }) => ({ voicingId: id, color: getChordColor(root) })),
       );

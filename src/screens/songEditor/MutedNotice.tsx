@@ -8,7 +8,7 @@ import type { ProFeature } from '../../types/entitlement';
 const FEATURE_NAMES = {
   voicing: 'this chord',
   feelMode: 'this feel',
-  strumFeel: 'this strum',
+  strumFeel: 'this strum feel',
   drumPreset: 'this pattern',
   bass: 'bass',
 } satisfies Partial<Record<ProFeature, string>>;

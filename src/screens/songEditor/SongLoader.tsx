@@ -66,7 +66,7 @@ function LoadStatus({ songId, failureMessage, onRetry }: LoadStatusProps): React
     return (
       <EmptyState
         icon="alert-circle-outline"
-        title="Couldn't open this song"
+        title="Couldn't open the song"
         message={failureMessage}
       >
         <Button label="Try again" variant="primary" onPress={onRetry} />

@@ -24,7 +24,7 @@ export function DeleteSongDialog({ summary, onClose }: DeleteSongDialogProps): R
   return (
     <ConfirmDialog
       title="Delete this song?"
-      message={`“${summary.name}” will be deleted from this device. You can't undo this.`}
+      message={`“${summary.name}” will be deleted from this device. This can't be undone.`}
       confirmLabel="Delete"
       isDestructive
       isBusy={isPending}

@@ -49,7 +49,7 @@ export function SearchableSongList({
         {searchTrailing}
       </View>
       {matches.length === 0 ? (
-        <EmptyState icon="magnify" title="No matching songs" message="Try part of the song's name.">
+        <EmptyState icon="magnify" title="No songs found" message="Try part of the song's name.">
           <Button label="Show all songs" onPress={() => setQuery('')} />
         </EmptyState>
       ) : (

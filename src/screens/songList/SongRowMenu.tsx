@@ -33,7 +33,7 @@ export function SongRowMenu({ summary, onClose }: SongRowMenuProps): ReactElemen
       const copy = await songListStore.getState().duplicateSong(summary.id);
       showToast({
         kind: 'success',
-        title: `Added “${copy.name}”`,
+        title: `Added ${copy.name}`,
         action: { label: 'Open', onPress: () => openSong(copy.id) },
       });
       onClose();

@@ -37,7 +37,7 @@ export function useDraftSave(
   function startSave(save: () => Promise<void>): void {
     Keyboard.dismiss();
     setPendingUsage(null);
-    void runAction("Couldn't save this chord", save);
+    void runAction("Couldn't save the chord", save);
   }
 
   function finishSave(voicing: Voicing): void {

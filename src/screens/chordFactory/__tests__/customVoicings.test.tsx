@@ -90,7 +90,7 @@ describe('Delete', () => {
     sqlite.isDiskFull = true;
     await pressButton('Delete');
 
-    expect(screen.getByText("Couldn't delete this chord")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't delete the chord")).toBeOnTheScreen();
   });
 
   it('is blocked while a song uses the voicing', async () => {

@@ -46,7 +46,7 @@ describe('an empty palette', () => {
     const { sqlite } = await openTemplates();
     sqlite.isDiskFull = true;
     await pressButton('Use Sunny');
-    expect(screen.getByText("Couldn't add these chords")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't add the chords")).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Starters' })).toBeOnTheScreen();
   });
 });

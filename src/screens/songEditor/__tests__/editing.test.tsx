@@ -51,7 +51,7 @@ describe('opening a song', () => {
     await openTab('Song');
     sqlite.failStatement();
     await pressButton('Test song');
-    expect(screen.getByText("Couldn't open this song")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't open the song")).toBeOnTheScreen();
 
     await pressButton('Try again');
     expect(listCardNames()).toEqual(['C']);

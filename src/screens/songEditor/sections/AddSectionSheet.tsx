@@ -44,7 +44,7 @@ export function AddSectionSheet({
   }
 
   return (
-    <Sheet title="Add a section" subtitle="You can rename it later" onClose={onClose}>
+    <Sheet title="Add section" subtitle="You can rename it later" onClose={onClose}>
       <RowGroup>
         {SECTION_KINDS.map((kind) => (
           <Touchable

@@ -160,7 +160,7 @@ describe('Chord Card sheet locks', () => {
   it.each([
     [{ voicingId: 'c-major7-open' }, 'Muted: this chord needs Pro.'],
     [{ feelMode: 'Arp' as const }, 'Muted: this feel needs Pro.'],
-    [{ strumFeelId: 'harp' }, 'Muted: this strum needs Pro.'],
+    [{ strumFeelId: 'harp' }, 'Muted: this strum feel needs Pro.'],
   ])('reports why a card with %j is muted', async (card, expectedMessage) => {
     await openCardSheet([card]);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
