@@ -22,11 +22,18 @@ interface PadSheetProps {
 
 export function PadSheet({ padId, onClose }: PadSheetProps): ReactElement | null {
   const pad = usePalette().find(({ id }) => id === padId);
-  const { addPad, removePad, setPadColor, movePad } = useStores().padStore.getState();
+  const { padStore } = useStores();
+  const { addPad, removePad, setPadColor, movePad } = padStore.getState();
   const playPreview = usePadPreview();
   const { runAction } = useAsyncAction();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (!pad) return null;
+
+  /** Uses the first free slot when another pad now occupies `removedPad.slot`. */
+  function restorePad(removedPad: PalettePad): Promise<void> {
+    const isSlotOccupied = padStore.getState().pads.some(({ slot }) => slot === removedPad.slot);
+    return addPad(removedPad, isSlotOccupied ? undefined : removedPad.slot);
+  }
 
   async function removePadWithUndo(removedPad: PalettePad): Promise<void> {
     await removePad(padId);
@@ -36,8 +43,7 @@ export function PadSheet({ padId, onClose }: PadSheetProps): ReactElement | null
       title: `Removed ${removedPad.voicing.name}`,
       action: {
         label: 'Undo',
-        onPress: () =>
-          runAction("Couldn't put the pad back", () => addPad(removedPad, removedPad.slot)),
+        onPress: () => runAction("Couldn't put the pad back", () => restorePad(removedPad)),
       },
     });
   }

@@ -101,6 +101,17 @@ describe('a palette of C and G', () => {
     expect(listPadLabels()).toEqual(['C pad', 'G pad']);
   });
 
+  it('restores a removed pad to a free slot when its own slot is occupied', async () => {
+    await longPressPad(0);
+    await pressButton('Remove');
+    await pressButton('Add chord');
+    await pressButton('Add Cm, close');
+
+    await pressButton('Undo');
+
+    expect(listPadLabels()).toEqual(['Cm pad', 'G pad', 'C pad']);
+  });
+
   it('swaps two pads through the header menu', async () => {
     await pressButton('Jam menu');
     await pressButton('Pad 1, C');
