@@ -5,13 +5,12 @@ import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOpenJam } from '../../hooks/useOpenJam';
-import { type PalettePad, usePalette } from '../../hooks/usePalette';
+import { usePadVoicingEdits } from '../../hooks/usePadVoicingEdits';
+import { usePalette } from '../../hooks/usePalette';
 import { useProGate } from '../../hooks/useProGate';
-import { useIsPro, useStores } from '../../hooks/useStores';
+import { useIsPro } from '../../hooks/useStores';
 import { getAvailableSlotCount } from '../../music/jam/padSlots';
 import { showToast } from '../../services/toast';
-import { getChordColor } from '../../theme/chordColors';
-import { getReplacementPadColor } from '../../theme/padColor';
 import type { Voicing } from '../../types/voicing';
 import { ActionRow } from '../ActionRow';
 
@@ -21,7 +20,7 @@ interface AddToJamRowProps {
 }
 
 export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElement {
-  const { padStore } = useStores();
+  const { addPad, replacePadVoicing } = usePadVoicingEdits();
   const openJam = useOpenJam();
   const runWhenUnlocked = useProGate();
   const { runAction } = useAsyncAction();
@@ -43,15 +42,9 @@ export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElemen
     });
   }
 
-  function addPad(): void {
-    const fields = { voicingId: voicing.id, color: getChordColor(voicing.root) };
+  function addToPalette(): void {
     if (isGridFull) setIsReplaceSheetOpen(true);
-    else savePad(() => padStore.getState().addPad(fields));
-  }
-
-  function replacePad(pad: PalettePad): void {
-    const color = getReplacementPadColor(pad.color, pad.voicing.root, voicing.root);
-    savePad(() => padStore.getState().replacePadVoicing(pad.id, voicing.id, color));
+    else savePad(() => addPad(voicing));
   }
 
   return (
@@ -61,13 +54,13 @@ export function AddToJamRow({ voicing, onAdded }: AddToJamRowProps): ReactElemen
         title="Add to Jam"
         description={isGridFull ? 'Your pads are full, so it replaces one' : 'Play it on a pad'}
         isLocked={isLocked}
-        onPress={() => runWhenUnlocked('voicing', isLocked, addPad)}
+        onPress={() => runWhenUnlocked('voicing', isLocked, addToPalette)}
       />
       {isReplaceSheetOpen && (
         <ReplacePadSheet
           pads={palette}
           voicingName={voicing.name}
-          onSelect={replacePad}
+          onSelect={(pad) => savePad(() => replacePadVoicing(pad, voicing))}
           onClose={() => setIsReplaceSheetOpen(false)}
         />
       )}

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 const PHONE_DRAWING_WIDTH_PT = 40;
 const TABLET_DRAWING_WIDTH_PT = 56;
 
-interface OptionTileProps {
+export interface OptionTileProps {
   label: string;
   accessibilityLabel?: string;
   isSelected: boolean;

@@ -15,7 +15,7 @@ const VISIBLE_DURATION_MS = 270;
 interface StrumFeelDrawingProps {
   strumFeel: StrumFeel;
   color: string;
-  width?: number;
+  width: number;
 }
 
 interface NoteLine {
@@ -40,11 +40,7 @@ function listNoteLines(strumFeel: StrumFeel): NoteLine[] {
 }
 
 /** A piano roll of a four-note chord: time runs to the right and pitch upwards. */
-export function StrumFeelDrawing({
-  strumFeel,
-  color,
-  width = VIEW_WIDTH,
-}: StrumFeelDrawingProps): ReactElement {
+export function StrumFeelDrawing({ strumFeel, color, width }: StrumFeelDrawingProps): ReactElement {
   const noteLines = listNoteLines(strumFeel);
   const sustainPath = noteLines.map(({ startX, endX, y }) => `M${startX} ${y}H${endX}`).join('');
   const onsetPath = noteLines.map(({ startX, y }) => `M${startX} ${y}h1`).join('');

@@ -2,13 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { ChordChip } from './ChordChip';
+import { arrangeVoicingSequence } from './voicingPreview';
 import { useStores } from '../../hooks/useStores';
-import { arrangeSequencePreview } from '../../music/arrangement/previews';
-import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/song/songRecords';
 import type { Instrument } from '../../types/song';
 import type { Voicing } from '../../types/voicing';
-
-const PREVIEW_BEATS_PER_CHORD = 2;
 
 interface SuggestionRowProps {
   voicings: readonly Voicing[];
@@ -24,18 +21,14 @@ export function SuggestionRow({
   instrument,
   onAdd,
 }: SuggestionRowProps): ReactElement {
-  const { playback, voicingStore } = useStores();
+  const { previews } = useStores().playback;
   const [selectedVoicingId, setSelectedVoicingId] = useState<string | null>(null);
 
   function previewSuggestion(voicing: Voicing): void {
     setSelectedVoicingId(voicing.id);
     const sequence = previousVoicing ? [previousVoicing, voicing] : [voicing];
-    const arrangement = arrangeSequencePreview(
-      { ...DEFAULT_METER, tempo: DEFAULT_TEMPO, instrument },
-      sequence.map(({ id }) => ({ voicingId: id, beats: PREVIEW_BEATS_PER_CHORD })),
-      voicingStore.getState().voicingsById,
-    );
-    playback.previews.playArrangement(`suggestion:${voicing.id}`, arrangement);
+    const arrangement = arrangeVoicingSequence(sequence, instrument);
+    previews.playArrangement(`suggestion:${voicing.id}`, arrangement);
   }
 
   function addSuggestion(voicing: Voicing): void {

@@ -3,11 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import { VoicingPickerSheet } from '../../components/voicing/VoicingPickerSheet';
 import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePadVoicingEdits } from '../../hooks/usePadVoicingEdits';
 import { usePalette } from '../../hooks/usePalette';
-import { useIsPro, useSettings, useStores } from '../../hooks/useStores';
+import { useIsPro, useSettings } from '../../hooks/useStores';
 import { suggestPaletteVoicings } from '../../music/chordSuggestions';
-import { getChordColor } from '../../theme/chordColors';
-import { getReplacementPadColor } from '../../theme/padColor';
 import type { Voicing } from '../../types/voicing';
 
 interface PadVoicingPickerProps {
@@ -20,7 +19,7 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
   const palette = usePalette();
   const isPro = useIsPro();
   const instrument = useSettings((state) => state.jamInstrument);
-  const { addPad, replacePadVoicing } = useStores().padStore.getState();
+  const { addPad, replacePadVoicing } = usePadVoicingEdits();
   const { runAction } = useAsyncAction();
   const replacedPad = palette.find((pad) => pad.slot === slot);
 
@@ -34,19 +33,14 @@ export function PadVoicingPicker({ slot, onClose }: PadVoicingPickerProps): Reac
           (voicing) => !isVoicingLocked(voicing, isPro),
         ),
       },
-      keyFilter: usedVoicings.length > 0 ? { label: 'Fits my pads', usedVoicings } : undefined,
+      keyFilter: { label: 'Fits my pads', usedVoicings },
     };
   }, [palette, slot, isPro]);
 
-  function savePad({ id: voicingId, root }: Voicing): Promise<void> {
-    if (!replacedPad) return addPad({ voicingId, color: getChordColor(root) }, slot);
-    const color = getReplacementPadColor(replacedPad.color, replacedPad.voicing.root, root);
-    return replacePadVoicing(replacedPad.id, voicingId, color);
-  }
-
   function selectVoicing(voicing: Voicing): void {
     void runAction("Couldn't save the pad", async () => {
-      await savePad(voicing);
+      if (replacedPad) await replacePadVoicing(replacedPad, voicing);
+      else await addPad(voicing, slot);
       onClose();
     });
   }

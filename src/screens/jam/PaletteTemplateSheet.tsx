@@ -1,22 +1,14 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { useJamSound } from './useJamSound';
+import { PaletteTemplateRow } from './PaletteTemplateRow';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Sheet } from '../../components/Sheet';
-import { ChordTemplateRow } from '../../components/voicing/ChordTemplateRow';
-import { isVoicingLocked } from '../../entitlement/locks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProGate } from '../../hooks/useProGate';
-import { useIsPro, usePads, usePlaybackState, useStores } from '../../hooks/useStores';
-import { arrangeSequencePreview } from '../../music/arrangement/previews';
+import { usePads } from '../../hooks/useStores';
 import { type ChordTemplate, listPaletteTemplates } from '../../music/chordTemplates';
-import { DEFAULT_METER, DEFAULT_TEMPO } from '../../music/song/songRecords';
-import { FACTORY_VOICINGS_BY_ID } from '../../seed/factoryVoicings';
 import { getChordColor } from '../../theme/chordColors';
 import { formatCount } from '../../utils/text';
-
-const PREVIEW_BEATS_PER_CHORD = 2;
 
 interface PaletteTemplateSheetProps {
   /** Offered while the palette is empty. */
@@ -28,28 +20,11 @@ export function PaletteTemplateSheet({
   onAddFirstPad,
   onClose,
 }: PaletteTemplateSheetProps): ReactElement {
-  const { previews } = useStores().playback;
-  const { instrument, strumFeel } = useJamSound();
-  const activePreviewId = usePlaybackState((state) => state.activePreviewId);
   const padCount = usePads((state) => state.pads.length);
   const setPalette = usePads((state) => state.setPalette);
-  const isPro = useIsPro();
-  const runWhenUnlocked = useProGate();
   const { runAction } = useAsyncAction();
   const [templates] = useState(listPaletteTemplates);
   const [unconfirmedTemplate, setUnconfirmedTemplate] = useState<ChordTemplate | null>(null);
-
-  useEffect(() => previews.stop, [previews]);
-
-  function playTemplate({ id, voicings }: ChordTemplate): void {
-    const settings = { ...DEFAULT_METER, tempo: DEFAULT_TEMPO, instrument };
-    const cards = voicings.map((voicing) => ({
-      voicingId: voicing.id,
-      beats: PREVIEW_BEATS_PER_CHORD,
-      strumFeelId: strumFeel.id,
-    }));
-    previews.playArrangement(id, arrangeSequencePreview(settings, cards, FACTORY_VOICINGS_BY_ID));
-  }
 
   function applyTemplate({ voicings }: ChordTemplate): void {
     void runAction("Couldn't add the chords", async () => {
@@ -60,26 +35,7 @@ export function PaletteTemplateSheet({
     });
   }
 
-  function renderTemplate(template: ChordTemplate): ReactElement {
-    const isLocked = isVoicingLocked(template, isPro);
-    const isPlaying = template.id === activePreviewId;
-    const selectTemplate = padCount === 0 ? applyTemplate : setUnconfirmedTemplate;
-    return (
-      <ChordTemplateRow
-        key={template.id}
-        template={template}
-        isPlaying={isPlaying}
-        onTogglePreview={isPlaying ? previews.stop : () => playTemplate(template)}
-      >
-        <Button
-          label="Use"
-          accessibilityLabel={`Use ${template.name}`}
-          isLocked={isLocked}
-          onPress={() => runWhenUnlocked('voicing', isLocked, () => selectTemplate(template))}
-        />
-      </ChordTemplateRow>
-    );
-  }
+  const selectTemplate = padCount === 0 ? applyTemplate : setUnconfirmedTemplate;
 
   return (
     <>
@@ -93,7 +49,9 @@ export function PaletteTemplateSheet({
         }
         onClose={onClose}
       >
-        {templates.map(renderTemplate)}
+        {templates.map((template) => (
+          <PaletteTemplateRow key={template.id} template={template} onSelect={selectTemplate} />
+        ))}
       </Sheet>
       {unconfirmedTemplate && (
         <ConfirmDialog

@@ -11,9 +11,9 @@ import {
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowContent } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
 
 interface StepListProps extends ConnectionSteps {
   icon: IconName;
@@ -42,8 +42,7 @@ export function ConnectionGuide(): ReactElement {
   const { usb, bluetooth } = stepsByHostSystem[selectedSystem];
 
   return (
-    <View className="gap-3">
-      <SectionLabel label="Connect to a computer" />
+    <LabeledSection label="Connect to a computer">
       <View role="radiogroup" className="flex-row gap-2">
         {HOST_SYSTEMS.map((hostSystem) => (
           <Chip
@@ -59,6 +58,6 @@ export function ConnectionGuide(): ReactElement {
         <StepList icon="usb" title="With a cable" {...usb} />
         <StepList icon="bluetooth" title="Over Bluetooth" {...bluetooth} />
       </RowGroup>
-    </View>
+    </LabeledSection>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { OutputCard } from './OutputCard';
 import type { IconName } from '../../components/Icon';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowContent, type RowContentProps } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
 import { useMidiOutputs } from '../../hooks/useStores';
 import type { MidiOutputKind } from '../../types/midi';
 
@@ -47,8 +46,7 @@ export function OutputSection({ kind, children }: OutputSectionProps): ReactElem
   const { label, icon, emptyRow } = CONTENT_BY_KIND[kind];
 
   return (
-    <View className="gap-3">
-      <SectionLabel label={label} />
+    <LabeledSection label={label}>
       {outputs.map((output) => (
         <OutputCard key={output.id} output={output} icon={icon} />
       ))}
@@ -58,6 +56,6 @@ export function OutputSection({ kind, children }: OutputSectionProps): ReactElem
         </RowGroup>
       )}
       {children}
-    </View>
+    </LabeledSection>
   );
 }

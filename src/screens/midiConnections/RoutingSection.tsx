@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { LabeledSection } from '../../components/LabeledSection';
 import { RowContent } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useMidiOutputs, useSettings } from '../../hooks/useStores';
@@ -25,8 +25,7 @@ export function RoutingSection(): ReactElement {
   const updateSettings = useSettings((state) => state.updateSettings);
 
   return (
-    <View className="gap-3">
-      <SectionLabel label="Sound and timing" />
+    <LabeledSection label="Sound and timing">
       <RowGroup>
         {hasActiveOutput ? (
           <SwitchRow
@@ -64,6 +63,6 @@ export function RoutingSection(): ReactElement {
           </View>
         </View>
       </RowGroup>
-    </View>
+    </LabeledSection>
   );
 }

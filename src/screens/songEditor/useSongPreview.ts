@@ -1,6 +1,5 @@
-import { useCallback, useEffect } from 'react';
-
-import { usePlaybackState, useStores } from '../../hooks/useStores';
+import { usePreview } from '../../hooks/usePreview';
+import { useStores } from '../../hooks/useStores';
 import type { Arrangement } from '../../types/arrangement';
 import type { Song } from '../../types/song';
 import type { VoicingsById } from '../../types/voicing';
@@ -28,13 +27,7 @@ interface SongPreview {
 /** Plays previews in the open song's tempo, meter and instrument. Unmounting stops them. */
 export function useSongPreview(previewId: string): SongPreview {
   const { playback, playbackStore, songEditorStore, voicingStore, entitlementStore } = useStores();
-  const isPreviewPlaying = usePlaybackState((state) => state.activePreviewId === previewId);
-
-  const stopPreview = useCallback(() => {
-    if (playbackStore.getState().activePreviewId === previewId) playback.previews.stop();
-  }, [playback, playbackStore, previewId]);
-
-  useEffect(() => stopPreview, [stopPreview]);
+  const { isPreviewPlaying, playArrangement, stopPreview } = usePreview(previewId);
 
   function isSongPlaying(): boolean {
     return playbackStore.getState().status !== 'stopped';
@@ -47,7 +40,7 @@ export function useSongPreview(previewId: string): SongPreview {
     const { voicingsById } = voicingStore.getState();
     const { isPro } = entitlementStore.getState();
     const arrangement = arrangePreview(song, voicingsById, isPro);
-    if (arrangement) playback.previews.playArrangement(previewId, arrangement);
+    if (arrangement) playArrangement(arrangement);
     else stopPreview();
   }
 

@@ -1,11 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutRectangle, ScrollView } from 'react-native';
 
-import { OptionTile } from '../../../components/sound/OptionTile';
-import { StrumFeelDrawing } from '../../../components/sound/StrumFeelDrawing';
-import { isStrumFeelLocked } from '../../../entitlement/locks';
-import { useProGate } from '../../../hooks/useProGate';
-import { useIsPro } from '../../../hooks/useStores';
+import { StrumFeelTile } from '../../../components/sound/StrumFeelTile';
 import { STRUM_FEELS } from '../../../seed/factoryPresets';
 
 /** The number of tiles that stay visible before the selected one when the row first appears. */
@@ -22,8 +18,6 @@ export function StrumFeelPicker({
   isDisabled,
   onSelect,
 }: StrumFeelPickerProps): ReactElement {
-  const isPro = useIsPro();
-  const runWhenUnlocked = useProGate();
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToTile({ x, width }: LayoutRectangle): void {
@@ -40,17 +34,14 @@ export function StrumFeelPicker({
       contentContainerClassName="gap-2 px-4"
     >
       {STRUM_FEELS.map((strumFeel) => {
-        const isLocked = isStrumFeelLocked(strumFeel.id, isPro);
         const isSelected = strumFeel.id === selectedStrumFeelId;
         return (
-          <OptionTile
+          <StrumFeelTile
             key={strumFeel.id}
-            label={strumFeel.name}
+            strumFeel={strumFeel}
             isSelected={isSelected}
-            isLocked={isLocked}
             isDisabled={isDisabled}
-            renderDrawing={(props) => <StrumFeelDrawing strumFeel={strumFeel} {...props} />}
-            onPress={() => runWhenUnlocked('strumFeel', isLocked, () => onSelect(strumFeel.id))}
+            onSelect={() => onSelect(strumFeel.id)}
             className="min-w-[68px] tablet:min-w-24"
             onLayout={({ nativeEvent }) => {
               if (isSelected) scrollToTile(nativeEvent.layout);

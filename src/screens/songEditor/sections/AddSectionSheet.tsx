@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ActionRow } from '../../../components/ActionRow';
 import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { RowContent, type RowContentProps } from '../../../components/RowContent';
+import type { RowContentProps } from '../../../components/RowContent';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
-import { Touchable } from '../../../components/Touchable';
 import { useSongEdit } from '../../../hooks/useSongEdit';
 import { useStores } from '../../../hooks/useStores';
 import { addSection, duplicateSection } from '../../../music/song/sectionEdits';
@@ -47,16 +46,14 @@ export function AddSectionSheet({
     <Sheet title="Add section" subtitle="You can rename it later" onClose={onClose}>
       <RowGroup>
         {SECTION_KINDS.map((kind) => (
-          <Touchable
+          <ActionRow
             key={kind}
+            {...KIND_ROWS[kind]}
+            title={kind}
             accessibilityLabel={`Add ${kind}`}
-            accessibilityHint={KIND_ROWS[kind].description}
+            trailingIcon="plus"
             onPress={() => appendSection((song) => addSection(song, kind))}
-          >
-            <RowContent title={kind} {...KIND_ROWS[kind]}>
-              <Icon name="plus" size={18} tone="secondary" />
-            </RowContent>
-          </Touchable>
+          />
         ))}
       </RowGroup>
       {filledSections.length > 0 && (

@@ -61,7 +61,7 @@ export function MeterSheet({ song, onClose }: MeterSheetProps): ReactElement {
       onClose={onClose}
     >
       <SectionLabel label="Beats in a bar" />
-      <View className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
         {listIntegers(TIME_SIG_NUM_RANGE).map((timeSigNum) => (
           <Chip
             key={timeSigNum}
@@ -74,7 +74,7 @@ export function MeterSheet({ song, onClose }: MeterSheetProps): ReactElement {
         ))}
       </View>
       <SectionLabel label="Each beat is" />
-      <View className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
         {BEAT_UNITS.map(({ timeSigDen, label }) => (
           <Chip
             key={timeSigDen}

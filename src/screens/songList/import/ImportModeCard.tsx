@@ -8,7 +8,9 @@ import { Notice } from '../../../components/Notice';
 import { PlayButton } from '../../../components/PlayButton';
 import { Touchable } from '../../../components/Touchable';
 import type { ImportMode } from '../../../formats/importedFile';
+import { arrangeImportPreview } from '../../../formats/importPreview';
 import type { SongCandidate } from '../../../formats/midiImport/songCandidate';
+import { usePreview } from '../../../hooks/usePreview';
 import { getChordColor } from '../../../theme/chordColors';
 import { MAX_CARD_COUNT } from '../../../types/limits';
 import { formatCount } from '../../../utils/text';
@@ -28,23 +30,27 @@ interface ImportModeCardProps {
   mode: ImportMode;
   candidate: SongCandidate;
   isSelected: boolean;
-  isPlaying: boolean;
   onSelect: () => void;
-  onPlay: () => void;
-  onStop: () => void;
 }
 
 export function ImportModeCard({
   mode,
   candidate: { song, cardCount },
   isSelected,
-  isPlaying,
   onSelect,
-  onPlay,
-  onStop,
 }: ImportModeCardProps): ReactElement {
+  const { isPreviewPlaying, playArrangement, stopPreview } = usePreview(`importMode:${mode}`);
   const { title, description } = MODE_TEXTS[mode];
   const cardCountText = formatCount(cardCount, 'card');
+
+  function playPreview(): void {
+    if (song) playArrangement(arrangeImportPreview(song));
+  }
+
+  function selectMode(): void {
+    onSelect();
+    playPreview();
+  }
 
   return (
     <View
@@ -56,7 +62,7 @@ export function ImportModeCard({
         accessibilityLabel={`${title}, ${cardCountText}`}
         accessibilityHint={description}
         disabled={song === null}
-        onPress={() => onSelect()}
+        onPress={selectMode}
         className="gap-1 p-3 tablet:p-5"
       >
         <View className="flex-row items-center gap-2">
@@ -81,11 +87,11 @@ export function ImportModeCard({
               <ChordStrip chords={song.cards} />
             </View>
             <PlayButton
-              accessibilityLabel={`${isPlaying ? 'Stop' : 'Preview'} ${title}`}
-              icon={isPlaying ? 'stop' : 'play'}
+              accessibilityLabel={`${isPreviewPlaying ? 'Stop' : 'Preview'} ${title}`}
+              icon={isPreviewPlaying ? 'stop' : 'play'}
               color={getChordColor(song.cards[0].root)}
-              isFilled={isPlaying}
-              onPress={isPlaying ? onStop : onPlay}
+              isFilled={isPreviewPlaying}
+              onPress={isPreviewPlaying ? stopPreview : playPreview}
             />
           </View>
         ) : (

@@ -1,12 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ImportModeCard } from './ImportModeCard';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { ImportedSong, ImportMode } from '../../../formats/importedFile';
-import { arrangeImportPreview } from '../../../formats/importPreview';
 import type { ImportModeChoice } from '../../../formats/parseImportFile';
-import { usePlaybackState, useStores } from '../../../hooks/useStores';
 
 const IMPORT_MODES: readonly ImportMode[] = ['detectChords', 'groupOnsets'];
 
@@ -25,24 +23,10 @@ export function ImportModeSheet({
   onImport,
   onClose,
 }: ImportModeSheetProps): ReactElement {
-  const { previews } = useStores().playback;
-  const activePreviewId = usePlaybackState((state) => state.activePreviewId);
   const [selectedMode, setSelectedMode] = useState<ImportMode>(
     candidates.detectChords.song ? 'detectChords' : 'groupOnsets',
   );
   const selectedSong = candidates[selectedMode].song;
-
-  useEffect(() => previews.stop, [previews]);
-
-  function playPreview(mode: ImportMode): void {
-    const { song } = candidates[mode];
-    if (song) previews.playArrangement(mode, arrangeImportPreview(song));
-  }
-
-  function selectMode(mode: ImportMode): void {
-    setSelectedMode(mode);
-    playPreview(mode);
-  }
 
   const importButton = selectedSong && (
     <Button
@@ -61,10 +45,7 @@ export function ImportModeSheet({
           mode={mode}
           candidate={candidates[mode]}
           isSelected={mode === selectedMode}
-          isPlaying={mode === activePreviewId}
-          onSelect={() => selectMode(mode)}
-          onPlay={() => playPreview(mode)}
-          onStop={previews.stop}
+          onSelect={() => setSelectedMode(mode)}
         />
       ))}
     </Sheet>
