@@ -1,8 +1,8 @@
 import { pressButton } from '../support/app';
 import {
-  getActiveKeyNames,
+  listActiveKeyNames,
   launchFactoryVoicingEditor,
-  loadCustomVoicings,
+  readCustomVoicings,
 } from '../support/voicingEditor';
 
 describe('a free user with the voicing C-E-G', () => {
@@ -11,7 +11,7 @@ describe('a free user with the voicing C-E-G', () => {
 
     await pressButton('Invert up');
 
-    expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
+    expect(listActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
   });
 
   it('stores 64, 67, 72 as a new voicing with Save as Custom', async () => {
@@ -20,7 +20,7 @@ describe('a free user with the voicing C-E-G', () => {
 
     await pressButton('Save as Custom');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([
+    expect(await readCustomVoicings(services)).toMatchObject([
       { name: 'C/E', notes: [64, 67, 72], isFactory: false, freeTier: true },
     ]);
   });

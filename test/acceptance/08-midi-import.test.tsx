@@ -1,6 +1,6 @@
 import { pressButton } from '../support/app';
 import { buildChord, buildMidiBytes, buildTrack } from '../support/importFiles';
-import { importFile, launchSongList, listSongNames, loadLatestSong } from '../support/songList';
+import { importFile, launchSongList, listSongNames, readLatestSong } from '../support/songList';
 
 it('imports a MIDI file as a song with one section "A" whose cards match the file', async () => {
   const track = buildTrack([
@@ -14,7 +14,7 @@ it('imports a MIDI file as a song with one section "A" whose cards match the fil
   await pressButton('Close');
 
   expect(listSongNames()).toEqual(['Sketch']);
-  const { song, voicingsById } = await loadLatestSong(services);
+  const { song, voicingsById } = await readLatestSong(services);
   expect(song.sections).toMatchObject([{ label: 'A' }]);
   const chords = song.sections[0].cards.map(({ voicingId, beats }) => ({
     notes: voicingsById.get(voicingId).notes,

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { parseMidi } from 'midi-file';
 import { readFileSync } from 'node:fs';
 
 import { startTrial } from './paywall';
 import { getControl, openTab, pressButton, test } from './preview';
+import { filterEventsByType, parseMidiTracks } from '../support/parsedMidi';
 
 test('a new user takes the tour, starts the trial at a lock and exports a song', async ({
   page,
@@ -35,8 +35,8 @@ test('a new user takes the tour, starts the trial at a lock and exports a song',
     const downloadPromise = page.waitForEvent('download');
     await startTrial(page);
     const download = await downloadPromise;
-    const [, chordTrack] = parseMidi(readFileSync(await download.path())).tracks;
-    const noteOnEvents = chordTrack.filter((event) => event.type === 'noteOn');
+    const [, chordTrack] = parseMidiTracks(readFileSync(await download.path()));
+    const noteOnEvents = filterEventsByType(chordTrack, 'noteOn');
     expect(noteOnEvents.map((event) => event.noteNumber)).toEqual([60, 64, 67]);
   });
 

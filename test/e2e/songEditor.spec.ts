@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { parseMidi } from 'midi-file';
 
 import { downloadFile } from './files';
 import { startTrial } from './paywall';
 import { getControl, openPreview, openTab, pressButton, test } from './preview';
+import { filterEventsByType, parseMidiTracks } from '../support/parsedMidi';
 
 /** Longer than the delay after which a held item can be dragged. */
 const DRAG_HOLD_DURATION_MS = 1000;
@@ -72,11 +72,9 @@ test('writes a song, plays it, finds it unchanged after a reload and exports it'
 
   await pressButton(page, 'Export');
   const file = await downloadFile(page, 'MIDI file');
-  const events = parseMidi(file.bytes).tracks.flat();
-  const markers = events.filter((event) => event.type === 'marker').map(({ text }) => text);
-  const channels = events
-    .filter((event) => event.type === 'noteOn')
-    .map(({ channel }) => channel + 1);
+  const events = parseMidiTracks(file.bytes).flat();
+  const markers = filterEventsByType(events, 'marker').map(({ text }) => text);
+  const channels = filterEventsByType(events, 'noteOn').map(({ channel }) => channel + 1);
   expect(file.name).toBe('New song.mid');
   expect(markers).toEqual(['A', 'Chorus']);
   expect([...new Set(channels)]).toEqual([1, 2, 10]);

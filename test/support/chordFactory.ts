@@ -10,8 +10,14 @@ export async function launchChordFactory(options = {}) {
   return services;
 }
 
+/** Returns a getter for the notes of each chord that is auditioned after this call. */
+export function spyOnAuditions(audio) {
+  const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+  return () => auditionChord.mock.calls.map(([chord]) => chord.notes.map(({ note }) => note));
+}
+
 /** The names of the mounted rows of the visible voicing list, in list order. */
-export function getListedVoicingNames() {
+export function listVoicingNames() {
   return screen
     .queryAllByRole('button', { name: ROW_PLAY_LABEL_PATTERN })
     .sort((first, second) => getListIndex(first) - getListIndex(second))

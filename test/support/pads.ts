@@ -9,6 +9,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { runAndSettle } from './app';
 import type { FakeMidiOut } from '../midi.fake';
+import { getLabel } from './elements';
 
 export const PAD_HEIGHT = 200;
 const TOUCH_HANDLER_NAMES = {
@@ -70,9 +71,7 @@ export function longPressPad(slot: number) {
 
 /** The accessibility labels of the visible pads, in slot order. */
 export function listPadLabels(): string[] {
-  return screen
-    .queryAllByRole('button', { name: / pad(, locked)?$/ })
-    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+  return screen.queryAllByRole('button', { name: / pad(, locked)?$/ }).map(getLabel);
 }
 
 export function listNoteOnMessages(midiOut: FakeMidiOut) {

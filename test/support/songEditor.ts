@@ -1,7 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, openTab, pressButton, runAndSettle } from './app';
-import { selectSong } from '../../src/database/songRepository';
+import { advanceTime, pressButton } from './app';
+import { openDataStores } from './dataStores';
+import { launchSongList } from './songList';
+import { getCardVoicing } from '../../src/music/song/songQueries';
 import type { Song } from '../../src/types/song';
 
 const CARD_LABEL_PATTERN = /^[^,]+, \d+ beats?\b/;
@@ -9,19 +11,30 @@ const PLAYER_START_TIMEOUT_MS = 200;
 
 /** Launches the app with `song` stored, opens it in the editor and returns the services. */
 export async function launchEditor(song: Song, options = {}) {
-  const services = await launchApp({ songs: [song], ...options });
-  await openTab('Song');
+  const services = await launchSongList({ songs: [song], ...options });
   await pressButton(song.name);
   return services;
+}
+
+/** Opens `song` in the editor. The result reads its first section as it would be after a restart. */
+export async function launchSectionEditor(song: Song, options = {}) {
+  const services = await launchEditor(song, options);
+
+  async function readSection() {
+    const { songListStore, voicingStore } = await openDataStores(services.sqlite);
+    const [section] = (await songListStore.getState().loadSong(song.id)).sections;
+    const { voicingsById } = voicingStore.getState();
+    const voicings = section.cards.map((card) => getCardVoicing(card, voicingsById));
+    const chordNames = voicings.map((voicing) => voicing?.name ?? 'Rest').join(' ');
+    return { ...section, chordNames };
+  }
+
+  return { ...services, readSection };
 }
 
 export async function playSong() {
   await pressButton('Play song');
   await advanceTime(PLAYER_START_TIMEOUT_MS);
-}
-
-export async function readStoredSong({ sqlite }, songId: string): Promise<Song> {
-  return (await selectSong(sqlite, songId)).song;
 }
 
 export function listCardNames(sectionLabel = 'A'): string[] {
@@ -34,11 +47,4 @@ export function listSectionLabels(): string[] {
   return screen
     .queryAllByLabelText(/^Section /)
     .map((chip) => chip.props.accessibilityLabel.replace('Section ', ''));
-}
-
-export function runAccessibilityAction(label: string, actionName: string) {
-  const control = screen.getByLabelText(label);
-  return runAndSettle(() =>
-    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, openTab, pressButton } from './app';
-import { createDataStores } from '../../src/store/dataStores';
+import { openDataStores } from './dataStores';
 
 const OPTIONS_LABEL_PATTERN = /^Options for /;
 
@@ -29,8 +29,8 @@ export async function importFile(services, name, bytes) {
 }
 
 /** Reads the most recently updated song, and every voicing, from the database. */
-export async function loadLatestSong(services) {
-  const stores = await createDataStores(services.openSqlDatabase, () => new Date());
+export async function readLatestSong(services) {
+  const stores = await openDataStores(services.sqlite);
   const { summaries, loadSong } = stores.songListStore.getState();
   const { voicingsById } = stores.voicingStore.getState();
   return { song: await loadSong(summaries[0].id), voicingsById };

@@ -1,26 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp, openTab, pressButton, pressControl, runAndSettle } from './app';
-import { createDataStores } from '../../src/store/dataStores';
+import { pressButton, pressControl, runAndSettle } from './app';
+import { launchChordFactory } from './chordFactory';
+import { openDataStores } from './dataStores';
 
 export async function launchBuilder(options = {}) {
-  const services = await launchApp(options);
-  await openTab('Chord Factory');
+  const services = await launchChordFactory(options);
   await pressButton(/^Build/);
   return services;
 }
 
 /** Opens the factory C major triad: 60, 64, 67. */
 export async function launchFactoryVoicingEditor(options = {}) {
-  const services = await launchApp(options);
-  await openTab('Chord Factory');
+  const services = await launchChordFactory(options);
   await pressButton('C, Bright · close');
   return services;
 }
 
 export async function launchCustomVoicingEditor(voicing, options = {}) {
-  const services = await launchApp({ ...options, customVoicings: [voicing] });
-  await openTab('Chord Factory');
+  const services = await launchChordFactory({ ...options, customVoicings: [voicing] });
   await pressControl('switch', 'My Chords');
   await pressButton(new RegExp(`^${voicing.name},`));
   return services;
@@ -34,14 +32,14 @@ export async function pressKeys(...noteNames) {
   }
 }
 
-export function getActiveKeyNames() {
+export function listActiveKeyNames() {
   return screen
     .queryAllByRole('checkbox', { checked: true })
     .map((key) => key.props.accessibilityLabel);
 }
 
 /** Reads the custom voicings back from SQLite. */
-export async function loadCustomVoicings(services) {
-  const { voicingStore } = await createDataStores(services.openSqlDatabase, () => new Date());
+export async function readCustomVoicings(services) {
+  const { voicingStore } = await openDataStores(services.sqlite);
   return voicingStore.getState().customVoicings;
 }

@@ -1,8 +1,8 @@
 import { launchApp, openTab, pressButton } from '../../../test/support/app';
 import { listOverlayTitles } from '../../../test/support/elements';
+import { runAccessibilityAction } from '../../../test/support/interactions';
 import { filterEventsByType, parseMidiTracks } from '../../../test/support/parsedMidi';
 import { buildSection, buildSong } from '../../../test/support/songBuilders';
-import { runAccessibilityAction } from '../../../test/support/songEditor';
 
 it('lets a screen reader user play a pad, open its sheet, reorder sections and export', async () => {
   const sections = [buildSection({ kind: 'A' }), buildSection({ kind: 'Chorus' })];

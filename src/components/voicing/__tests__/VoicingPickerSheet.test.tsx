@@ -1,25 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import {
-  enterText,
-  launchApp,
-  openTab,
-  pressButton,
-  pressControl,
-  runAndSettle,
-} from '../../../../test/support/app';
-import { getListedVoicingNames } from '../../../../test/support/chordFactory';
+import { enterText, pressButton, pressControl, runAndSettle } from '../../../../test/support/app';
+import { listVoicingNames } from '../../../../test/support/chordFactory';
 import { buildSongWithChords } from '../../../../test/support/chordSymbols';
 import { readStoredSong } from '../../../../test/support/dataStores';
 import { buyPlan } from '../../../../test/support/paywall';
+import { launchEditor } from '../../../../test/support/songEditor';
 
 const SONG = buildSongWithChords('C G Am');
 
 async function launchPicker() {
-  const services = await launchApp({ songs: [SONG] });
-  await openTab('Song');
-  await pressButton('Test song');
+  const services = await launchEditor(SONG);
   await pressButton('Add chord to A');
   return services;
 }
@@ -33,7 +25,7 @@ describe('VoicingPickerSheet', () => {
   it('lists the unlocked voicings first', async () => {
     await launchPicker();
 
-    expect(getListedVoicingNames().slice(0, 4)).toEqual(['C', 'Cm', 'C♯', 'C♯m']);
+    expect(listVoicingNames().slice(0, 4)).toEqual(['C', 'Cm', 'C♯', 'C♯m']);
   });
 
   it('lists only the voicings in the key of the song', async () => {
@@ -41,7 +33,7 @@ describe('VoicingPickerSheet', () => {
     await pressControl('switch', 'Free');
     await pressControl('switch', 'Fits this song');
 
-    expect(getListedVoicingNames()).toEqual(['C', 'Dm', 'Em', 'F', 'G', 'Am']);
+    expect(listVoicingNames()).toEqual(['C', 'Dm', 'Em', 'F', 'G', 'Am']);
   });
 
   it('plays a suggestion without adding it', async () => {

@@ -9,10 +9,14 @@ import {
   runAndSettle,
   TABLET_WINDOW,
 } from '../../../../test/support/app';
-import { getListedVoicingNames, launchChordFactory } from '../../../../test/support/chordFactory';
+import {
+  listVoicingNames,
+  launchChordFactory,
+  spyOnAuditions,
+} from '../../../../test/support/chordFactory';
 import { buildCustomVoicing } from '../../../../test/support/dataStores';
 import { buyPlan } from '../../../../test/support/paywall';
-import { getActiveKeyNames } from '../../../../test/support/voicingEditor';
+import { listActiveKeyNames } from '../../../../test/support/voicingEditor';
 import { listIndexes } from '../../../utils/numbers';
 
 async function selectOption(filterName: string, optionName: string) {
@@ -25,7 +29,7 @@ describe('filters', () => {
     await launchChordFactory();
     await enterText('Search chords', 'b flat minor');
 
-    expect(getListedVoicingNames()[0]).toBe('B♭m');
+    expect(listVoicingNames()[0]).toBe('B♭m');
   });
 
   it('lists the two free triads of a root', async () => {
@@ -33,7 +37,7 @@ describe('filters', () => {
     await pressControl('switch', 'Root E♭');
     await pressControl('switch', 'Free');
 
-    expect(getListedVoicingNames()).toEqual(['E♭', 'E♭m']);
+    expect(listVoicingNames()).toEqual(['E♭', 'E♭m']);
   });
 
   it('clears the root when its chip is pressed again', async () => {
@@ -41,21 +45,21 @@ describe('filters', () => {
     await pressControl('switch', 'Root G');
     await pressControl('switch', 'Root G');
 
-    expect(getListedVoicingNames()[0]).toBe('C');
+    expect(listVoicingNames()[0]).toBe('C');
   });
 
   it('filters by quality', async () => {
     await launchChordFactory();
     await selectOption('Type', 'Sus');
 
-    expect(getListedVoicingNames()[0]).toBe('Csus4');
+    expect(listVoicingNames()[0]).toBe('Csus4');
   });
 
   it('filters by complexity', async () => {
     await launchChordFactory();
     await selectOption('Complexity', 'Complex');
 
-    expect(getListedVoicingNames()[0]).toBe('Cm9');
+    expect(listVoicingNames()[0]).toBe('Cm9');
   });
 
   it('clears the query and the chips from the empty result', async () => {
@@ -64,7 +68,7 @@ describe('filters', () => {
     await enterText('Search chords', 'zzz');
     await pressButton('Clear filters');
 
-    expect(getListedVoicingNames().slice(0, 3)).toEqual(['C', 'Cm', 'Cmaj7']);
+    expect(listVoicingNames().slice(0, 3)).toEqual(['C', 'Cm', 'Cmaj7']);
   });
 
   it('scrolls to the top when the filter changes', async () => {
@@ -82,7 +86,7 @@ describe('filters', () => {
     await launchChordFactory({ customVoicings });
     await pressControl('switch', 'My Chords');
 
-    const names = getListedVoicingNames();
+    const names = listVoicingNames();
     expect(names[0]).toBe('Idea 1999');
     expect(names.length).toBeLessThan(25);
   });
@@ -91,27 +95,25 @@ describe('filters', () => {
 describe('rows', () => {
   it('plays a locked voicing', async () => {
     const { audio } = await launchChordFactory();
-    const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+    const listAuditionedChords = spyOnAuditions(audio);
     await pressButton('Play Cmaj7, open');
 
-    const [chord] = auditionChord.mock.calls[0];
-    expect(chord.notes.map(({ note }) => note)).toEqual([48, 55, 64, 71]);
+    expect(listAuditionedChords()).toEqual([[48, 55, 64, 71]]);
   });
 
   it('opens an unlocked voicing in the editor', async () => {
     await launchChordFactory();
     await pressButton('Cm, Sad · close');
 
-    expect(getActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
   });
 
   it('plays the voicing that it opens', async () => {
     const { audio } = await launchChordFactory();
-    const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+    const listAuditionedChords = spyOnAuditions(audio);
     await pressButton('Cm, Sad · close');
 
-    const [chord] = auditionChord.mock.calls[0];
-    expect(chord.notes.map(({ note }) => note)).toEqual([60, 63, 67]);
+    expect(listAuditionedChords()).toEqual([[60, 63, 67]]);
   });
 
   it('continues to add a locked voicing after a purchase', async () => {
@@ -130,7 +132,7 @@ describe('on a tablet', () => {
     await pressButton('Cm, Sad · close');
 
     expect(screen.getByRole('button', { name: 'Cm, Sad · close' })).toBeSelected();
-    expect(getActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
   });
 
   it('keeps an unsaved draft when the user declines to discard it', async () => {
@@ -138,7 +140,7 @@ describe('on a tablet', () => {
     await pressButton('Cm, Sad · close');
     await pressButton('Keep editing');
 
-    expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
+    expect(listActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
   });
 
   it('keeps an unsaved draft while split view narrows the window', async () => {
@@ -146,7 +148,7 @@ describe('on a tablet', () => {
     await runAndSettle(() => Dimensions.set({ window: PHONE_WINDOW }));
     await runAndSettle(() => Dimensions.set({ window: TABLET_WINDOW }));
 
-    expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
+    expect(listActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
   });
 
   it('opens the requested voicing when the user discards the draft', async () => {
@@ -154,7 +156,7 @@ describe('on a tablet', () => {
     await pressButton('Cm, Sad · close');
     await pressButton('Discard');
 
-    expect(getActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E♭4', 'G4']);
   });
 
   it('returns to C major when the open voicing is deleted', async () => {
@@ -164,6 +166,6 @@ describe('on a tablet', () => {
     await pressButton('Delete unused');
     await pressButton('Delete');
 
-    expect(getActiveKeyNames()).toEqual(['C4', 'E4', 'G4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E4', 'G4']);
   });
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '../../../../test/support/app';
-import { getListedVoicingNames, launchChordFactory } from '../../../../test/support/chordFactory';
+import { listVoicingNames, launchChordFactory } from '../../../../test/support/chordFactory';
 import { buildCustomVoicing } from '../../../../test/support/dataStores';
 import { queryPaywall } from '../../../../test/support/paywall';
 import { buildSongWithCards } from '../../../../test/support/songBuilders';
-import { getActiveKeyNames } from '../../../../test/support/voicingEditor';
+import { listActiveKeyNames } from '../../../../test/support/voicingEditor';
 
 const VOICING = buildCustomVoicing({ name: 'Shimmer', notes: [60, 64, 67, 71] });
 const SONG = buildSongWithCards([{ voicingId: VOICING.id }], { name: 'Night Drive' });
@@ -39,21 +39,21 @@ describe('My Chords', () => {
     await enterText('Name', 'Glow');
     await pressButton('Save');
 
-    expect(getListedVoicingNames()).toEqual(['Glow']);
+    expect(listVoicingNames()).toEqual(['Glow']);
   });
 
   it('opens a voicing in the editor', async () => {
     await launchCustomVoicingList();
     await selectMenuAction('Edit notes');
 
-    expect(getActiveKeyNames()).toEqual(['C4', 'E4', 'G4', 'B4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E4', 'G4', 'B4']);
   });
 
   it('lists a duplicate first', async () => {
     await launchCustomVoicingList();
     await selectMenuAction('Duplicate');
 
-    expect(getListedVoicingNames()).toEqual(['Shimmer copy', 'Shimmer']);
+    expect(listVoicingNames()).toEqual(['Shimmer copy', 'Shimmer']);
   });
 
   it.each(['Add to Jam', 'Add to Song', 'Edit notes', 'Duplicate'])(
@@ -81,7 +81,7 @@ describe('Delete', () => {
     await selectMenuAction('Delete');
     await pressButton('Cancel');
 
-    expect(getListedVoicingNames()).toEqual(['Shimmer']);
+    expect(listVoicingNames()).toEqual(['Shimmer']);
   });
 
   it('reports a failed write', async () => {
@@ -126,7 +126,7 @@ describe('Delete unused', () => {
     await pressButton('Delete unused');
     await pressButton('Delete');
 
-    expect(getListedVoicingNames()).toEqual(['Shimmer']);
+    expect(listVoicingNames()).toEqual(['Shimmer']);
   });
 
   it('deletes nothing when the user cancels', async () => {
@@ -134,7 +134,7 @@ describe('Delete unused', () => {
     await pressButton('Delete unused');
     await pressButton('Cancel');
 
-    expect(getListedVoicingNames()).toEqual(['Spare', 'Shimmer']);
+    expect(listVoicingNames()).toEqual(['Spare', 'Shimmer']);
   });
 
   it('reports that every voicing is in use', async () => {

@@ -10,8 +10,7 @@ import {
 } from '../../../../test/support/app';
 import { PAD_HEIGHT, tapPad } from '../../../../test/support/pads';
 import { buildSong } from '../../../../test/support/songBuilders';
-import type { Services } from '../../../services/services';
-import { createDataStores } from '../../../store/dataStores';
+import { readLatestSong } from '../../../../test/support/songList';
 import type { Song } from '../../../types/song';
 
 describe('the sound settings', () => {
@@ -71,12 +70,6 @@ describe('saving the pad press history', () => {
     return services;
   }
 
-  async function loadStoredSong({ openSqlDatabase }: Services): Promise<Song> {
-    const { songListStore } = await createDataStores(openSqlDatabase, () => new Date());
-    const { summaries, loadSong } = songListStore.getState();
-    return loadSong(summaries[0].id);
-  }
-
   it('creates a song with the played tempo, lengths and velocities', async () => {
     const services = await playTwoChords();
     await pressButton('New song');
@@ -84,14 +77,15 @@ describe('saving the pad press history', () => {
       { voicingId: 'c-major-close', beats: 2, velocity: 127 },
       { voicingId: 'g-major-close', beats: 2, velocity: 40 },
     ];
-    expect(await loadStoredSong(services)).toMatchObject({ tempo: 60, sections: [{ cards }] });
+    const { song } = await readLatestSong(services);
+    expect(song).toMatchObject({ tempo: 60, sections: [{ cards }] });
   });
 
   it('appends a section to an existing song', async () => {
     const services = await playTwoChords([buildSong({ name: 'Harbour' })]);
     await pressButton('Harbour');
-    const { sections } = await loadStoredSong(services);
-    expect(sections.map(({ cards }) => cards.length)).toEqual([1, 2]);
+    const { song } = await readLatestSong(services);
+    expect(song.sections.map(({ cards }) => cards.length)).toEqual([1, 2]);
   });
 
   it('clears the history', async () => {

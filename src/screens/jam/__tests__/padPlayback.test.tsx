@@ -10,6 +10,7 @@ import {
   pressControl,
   runAndSettle,
 } from '../../../../test/support/app';
+import { runAccessibilityAction } from '../../../../test/support/interactions';
 import {
   emitPadTouch,
   listPadLabels,
@@ -41,12 +42,6 @@ async function launchWithMidi({ isSustainEnabled = false, clockOut = false } = {
 
 function getPad(name: string) {
   return screen.getByRole('button', { name: `${name} pad` });
-}
-
-function sendAccessibilityAction(name: string, actionName: string) {
-  return runAndSettle(() =>
-    fireEvent(getPad(name), 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
 }
 
 describe('a press on an idle, loaded pad', () => {
@@ -144,7 +139,7 @@ describe('with sustain', () => {
 describe('with a screen reader', () => {
   it('plays a pad on the activate action', async () => {
     const { audio } = await launchApp({ padVoicingIds });
-    await sendAccessibilityAction('C', 'activate');
+    await runAccessibilityAction('C pad', 'activate');
     expect(audio.getPlayingPlayers()).toHaveLength(1);
   });
 
@@ -156,7 +151,7 @@ describe('with a screen reader', () => {
 
   it('opens the pad sheet even with sustain on', async () => {
     await launchApp({ padVoicingIds, settings: { isSustainEnabled: true } });
-    await sendAccessibilityAction('C', 'longpress');
+    await runAccessibilityAction('C pad', 'longpress');
     expect(screen.getByText('Replace from Factory')).toBeOnTheScreen();
   });
 });

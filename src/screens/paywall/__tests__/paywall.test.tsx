@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeEntitlement } from '../../../../dev/billing.fake';
 import {
@@ -11,7 +11,9 @@ import {
   runAndSettle,
   TABLET_WINDOW,
 } from '../../../../test/support/app';
+import { doubleTapButton } from '../../../../test/support/interactions';
 import { buyPlan, queryPaywall } from '../../../../test/support/paywall';
+import { launchSettings } from '../../../../test/support/settings';
 
 async function openPaywallFromHarp(launchOptions = {}) {
   const services = await launchApp(launchOptions);
@@ -135,11 +137,8 @@ describe('buying', () => {
   it('buys once after a double tap', async () => {
     const { billing } = await openPaywallFromHarp();
     const buy = jest.spyOn(billing, 'buy');
-    const buyButton = screen.getByRole('button', { name: /^Buy Annual/ });
-    await runAndSettle(() => {
-      fireEvent.press(buyButton);
-      fireEvent.press(buyButton);
-    });
+
+    await doubleTapButton(/^Buy Annual/);
     expect(buy).toHaveBeenCalledTimes(1);
   });
 
@@ -171,8 +170,7 @@ describe('buying', () => {
 
 describe('for a subscriber', () => {
   beforeEach(async () => {
-    await launchApp({ isPro: true });
-    await openTab('Settings');
+    await launchSettings({ isPro: true });
     await pressButton('Switch to Lifetime');
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openTab, pressButton } from '../../../../test/support/app';
+import { openTab, pressButton } from '../../../../test/support/app';
+import { launchSettings } from '../../../../test/support/settings';
 import { buildSong } from '../../../../test/support/songBuilders';
 import { listSongNames } from '../../../../test/support/songList';
 import { readBackup } from '../../../formats/backup/readBackup';
@@ -9,12 +10,6 @@ import { writeBackup } from '../../../formats/backup/writeBackup';
 const SONG = buildSong({ name: 'Night Drive' });
 const BACKUP_BYTES = writeBackup({ songs: [SONG], voicings: [], pads: [] });
 
-async function launchSettings(songs = []) {
-  const services = await launchApp({ songs });
-  await openTab('Settings');
-  return services;
-}
-
 async function restoreFile({ files }, bytes) {
   files.nextPickedFile = { name: 'Backup.json', bytes };
   await pressButton('Restore from backup');
@@ -22,7 +17,7 @@ async function restoreFile({ files }, bytes) {
 
 describe('backup', () => {
   it('shares the stored songs', async () => {
-    const { files } = await launchSettings([SONG]);
+    const { files } = await launchSettings({ songs: [SONG] });
     await pressButton('Back up');
     expect(readBackup(files.sharedFiles[0].bytes).songs).toEqual([SONG]);
   });
@@ -42,14 +37,14 @@ describe('backup', () => {
   });
 
   it('reports a failed share', async () => {
-    const { files } = await launchSettings([SONG]);
+    const { files } = await launchSettings({ songs: [SONG] });
     jest.spyOn(files, 'shareFile').mockRejectedValue(new Error('Share sheet is unavailable'));
     await pressButton('Back up');
     expect(screen.getByText("Couldn't back up")).toBeOnTheScreen();
   });
 
   it('reports a failed read and shares nothing', async () => {
-    const { files, sqlite } = await launchSettings([SONG]);
+    const { files, sqlite } = await launchSettings({ songs: [SONG] });
     sqlite.failStatement();
     await pressButton('Back up');
     expect(screen.getByText("Couldn't back up")).toBeOnTheScreen();
@@ -70,7 +65,7 @@ describe('restore', () => {
     ['1 already here', [SONG]],
     ['1 added with “(restored)” in the name', [{ ...SONG, tempo: 96 }]],
   ])('summarizes the outcome "%s"', async (expectedText, localSongs) => {
-    await restoreFile(await launchSettings(localSongs), BACKUP_BYTES);
+    await restoreFile(await launchSettings({ songs: localSongs }), BACKUP_BYTES);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 

@@ -1,19 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  launchApp,
-  openTab,
-  pressButton,
-  pressControl,
-  restartApp,
-} from '../../../../test/support/app';
+import { openTab, pressButton, pressControl, restartApp } from '../../../../test/support/app';
 import { buyPlan } from '../../../../test/support/paywall';
-
-async function openSettings(launchOptions = {}) {
-  const services = await launchApp(launchOptions);
-  await openTab('Settings');
-  return services;
-}
+import { launchSettings } from '../../../../test/support/settings';
 
 describe('plan', () => {
   it.each([
@@ -21,27 +10,27 @@ describe('plan', () => {
     ['Annual', 'Pro · Free trial'],
     ['Lifetime', 'Pro · Lifetime'],
   ] as const)('after buying %s, shows "%s"', async (planName, expectedStatus) => {
-    await openSettings();
+    await launchSettings();
     await pressButton('See Pro plans');
     await buyPlan(planName);
     expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
   });
 
   it("opens the store's subscription settings", async () => {
-    const { billing } = await openSettings({ isPro: true });
+    const { billing } = await launchSettings({ isPro: true });
     const openSubscriptionSettings = jest.spyOn(billing, 'openSubscriptionSettings');
     await pressButton('Manage subscription');
     expect(openSubscriptionSettings).toHaveBeenCalledTimes(1);
   });
 
   it('reports a restore that finds no purchase', async () => {
-    await openSettings();
+    await launchSettings();
     await pressButton('Restore purchases');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
   it('keeps Pro when a restore fails', async () => {
-    const { billing } = await openSettings({ isPro: true });
+    const { billing } = await launchSettings({ isPro: true });
     billing.settings.outcome = 'offline';
     await pressButton('Restore purchases');
     expect(screen.getByText('Store unavailable, try again')).toBeOnTheScreen();
@@ -51,7 +40,7 @@ describe('plan', () => {
 
 describe('preferences', () => {
   it('keeps the selected theme after a restart', async () => {
-    const services = await openSettings();
+    const services = await launchSettings();
     await pressControl('radio', 'Ocean');
     await restartApp(services);
     await openTab('Settings');
@@ -59,7 +48,7 @@ describe('preferences', () => {
   });
 
   it('keeps haptics off after a restart', async () => {
-    const services = await openSettings();
+    const services = await launchSettings();
     await pressControl('switch', 'Haptics');
     await restartApp(services);
     await openTab('Settings');
@@ -69,7 +58,7 @@ describe('preferences', () => {
 
 describe('about', () => {
   it('shows the app version', async () => {
-    await openSettings();
+    await launchSettings();
     expect(screen.getByText('1.0.0')).toBeOnTheScreen();
   });
 
@@ -78,7 +67,7 @@ describe('about', () => {
     ['Terms of use', /renew automatically/],
     ['Third-party notices', /ChoCo, the Chord Corpus/],
   ])('opens "%s"', async (title, expectedText) => {
-    await openSettings();
+    await launchSettings();
     await pressButton(title);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

@@ -9,14 +9,14 @@ import {
   pressControl,
   runAndSettle,
 } from '../../../../test/support/app';
+import { readStoredSong } from '../../../../test/support/dataStores';
+import { runAccessibilityAction } from '../../../../test/support/interactions';
 import { buildSection, buildSong, buildSongWithCards } from '../../../../test/support/songBuilders';
 import {
   launchEditor,
   listCardNames,
   listSectionLabels,
   playSong,
-  readStoredSong,
-  runAccessibilityAction,
 } from '../../../../test/support/songEditor';
 import { SongEditorScreen } from '../../SongEditorScreen';
 
@@ -180,7 +180,7 @@ describe('song settings', () => {
     await pressButton('Rename');
     await enterText('Name', 'Night Drive');
     await pressButton('Save');
-    expect(await readStoredSong(services, song.id)).toMatchObject({ name: 'Night Drive' });
+    expect(await readStoredSong(services.sqlite, song.id)).toMatchObject({ name: 'Night Drive' });
   });
 
   it('stores a new instrument', async () => {
@@ -189,7 +189,7 @@ describe('song settings', () => {
     await pressButton('Test song, song options');
     await pressButton('Instrument');
     await pressControl('radio', 'Guitar');
-    expect(await readStoredSong(services, song.id)).toMatchObject({ instrument: 'guitar' });
+    expect(await readStoredSong(services.sqlite, song.id)).toMatchObject({ instrument: 'guitar' });
   });
 
   it('refits whole-bar cards to a new time signature', async () => {
@@ -242,7 +242,7 @@ describe('a failed save', () => {
     const services = await editWithFullDisk();
     expect(screen.getByText(/aren't saved yet/)).toBeOnTheScreen();
     expect(screen.getByLabelText('C, 4 beats, Strum')).toBeOnTheScreen();
-    expect(await readStoredSong(services, song.id)).toEqual(song);
+    expect(await readStoredSong(services.sqlite, song.id)).toEqual(song);
   });
 
   it('stores the edit on Retry', async () => {
@@ -250,6 +250,6 @@ describe('a failed save', () => {
     services.sqlite.isDiskFull = false;
     await pressButton('Retry saving');
     expect(screen.queryByText(/aren't saved yet/)).toBeNull();
-    expect((await readStoredSong(services, song.id)).sections[0].cards[0].beats).toBe(4);
+    expect((await readStoredSong(services.sqlite, song.id)).sections[0].cards[0].beats).toBe(4);
   });
 });

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../../test/support/app';
+import { runAccessibilityAction } from '../../../../test/support/interactions';
 import { buildSection, buildSong, buildSongWithCards } from '../../../../test/support/songBuilders';
-import {
-  launchEditor,
-  listCardNames,
-  playSong,
-  runAccessibilityAction,
-} from '../../../../test/support/songEditor';
+import { launchEditor, listCardNames, playSong } from '../../../../test/support/songEditor';
 import { ChordCardFace } from '../../../components/song/ChordCardFace';
 import { listIndexes } from '../../../utils/numbers';
 

@@ -9,6 +9,9 @@ import {
   runAndSettle,
 } from '../../../../test/support/app';
 import { getPeak, slicePcm } from '../../../../test/support/audio';
+import { readStoredSong } from '../../../../test/support/dataStores';
+import { runAccessibilityAction } from '../../../../test/support/interactions';
+import { listNoteOnMessages } from '../../../../test/support/pads';
 import { buyPlan } from '../../../../test/support/paywall';
 import {
   buildCard,
@@ -16,12 +19,7 @@ import {
   buildSong,
   buildSongWithCards,
 } from '../../../../test/support/songBuilders';
-import {
-  launchEditor,
-  playSong,
-  readStoredSong,
-  runAccessibilityAction,
-} from '../../../../test/support/songEditor';
+import { launchEditor, playSong } from '../../../../test/support/songEditor';
 
 const C_MAJOR = [60, 64, 67];
 const D_MINOR = [62, 65, 69];
@@ -43,10 +41,7 @@ async function launchWithMidiOutput(song, options = {}) {
 }
 
 function listSentNotes(midiOut) {
-  return midiOut
-    .getSentMessages()
-    .filter(({ type }) => type === 'noteOn')
-    .map(({ note }) => note);
+  return listNoteOnMessages(midiOut).map(({ note }) => note);
 }
 
 describe('transport', () => {
@@ -241,7 +236,7 @@ describe('after Pro lapses', () => {
 
     const [section] = proSong.sections;
     const [voicingCard, arpCard, harpCard, freeCard] = section.cards;
-    expect((await readStoredSong(services, proSong.id)).sections).toEqual([
+    expect((await readStoredSong(services.sqlite, proSong.id)).sections).toEqual([
       { ...section, cards: [voicingCard, arpCard, freeCard, harpCard] },
     ]);
     expect(screen.queryByText(/needs Pro/)).toBeNull();

@@ -9,7 +9,7 @@ import {
   buildTrack,
 } from '../../../../test/support/importFiles';
 import { buyPlan } from '../../../../test/support/paywall';
-import { importFile, launchSongList, loadLatestSong } from '../../../../test/support/songList';
+import { importFile, launchSongList, readLatestSong } from '../../../../test/support/songList';
 import { listIndexes } from '../../../utils/numbers';
 
 const C_MAJOR = [60, 64, 67];
@@ -99,7 +99,7 @@ describe('import mode choice', () => {
     const services = await launchAndImport(SONG_FILE);
     await pressControl('radio', 'Keep every note, 8 cards');
     await pressButton('Import song');
-    const { song } = await loadLatestSong(services);
+    const { song } = await readLatestSong(services);
     expect(song.sections[0].cards).toHaveLength(8);
   });
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, restartApp, runAndSettle } from '../../../../test/support/app';
+import { enterText, pressButton, restartApp } from '../../../../test/support/app';
+import { doubleTapButton } from '../../../../test/support/interactions';
 import { buildCard, buildSection, buildSong } from '../../../../test/support/songBuilders';
 import { chooseSongAction, launchSongList, listSongNames } from '../../../../test/support/songList';
 import { listIndexes } from '../../../utils/numbers';
@@ -39,7 +40,7 @@ describe('song list', () => {
   it('mounts only the visible rows of 1,000 songs', async () => {
     await launchSongList({ songs: listIndexes(1000).map(() => buildSong()) });
     expect(screen.getByText('1,000 songs')).toBeOnTheScreen();
-    expect(listSongNames().length).toBeLessThan(30);
+    expect(screen.getAllByRole('button', { name: 'Test song' }).length).toBeLessThan(30);
   });
 
   it("shows each of a song's opening chords once", async () => {
@@ -65,11 +66,8 @@ describe('song actions', () => {
 
   it('creates one song on a double tap', async () => {
     const { sqlite } = await launchSongList();
-    const button = screen.getByRole('button', { name: 'New song' });
-    await runAndSettle(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+
+    await doubleTapButton('New song');
     expect(sqlite.dumpTables().songs).toHaveLength(1);
   });
 

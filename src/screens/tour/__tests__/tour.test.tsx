@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   advanceTime,
   launchApp,
-  openTab,
   pressButton,
   restartApp,
   runAndSettle,
 } from '../../../../test/support/app';
+import { pressHardwareBack } from '../../../../test/support/interactions';
+import { launchSettings } from '../../../../test/support/settings';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -37,8 +38,7 @@ async function launchVoicingsClip() {
 }
 
 async function replayTour(options = {}) {
-  await launchApp(options);
-  await openTab('Settings');
+  await launchSettings(options);
   await pressButton('Replay tour');
 }
 
@@ -214,10 +214,6 @@ describe('sound', () => {
 
 if (Platform.OS === 'android') {
   describe('Android back button', () => {
-    function pressHardwareBack() {
-      return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    }
-
     it('shows the previous clip', async () => {
       await launchVoicingsClip();
 

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { enterText, pressButton, runAndSettle } from '../../../../test/support/app';
+import { enterText, pressButton } from '../../../../test/support/app';
+import { pressHardwareBack } from '../../../../test/support/interactions';
 import { buildSongWithCards } from '../../../../test/support/songBuilders';
 import {
-  getActiveKeyNames,
+  listActiveKeyNames,
   launchCustomVoicingEditor,
-  loadCustomVoicings,
+  readCustomVoicings,
 } from '../../../../test/support/voicingEditor';
 import { createCustomVoicing } from '../../../music/customVoicings';
 
@@ -33,7 +34,7 @@ describe('an unused custom voicing', () => {
 
     await pressButton('Save changes');
 
-    expect(await loadCustomVoicings(services)).toEqual([{ ...VOICING, notes: INVERTED_NOTES }]);
+    expect(await readCustomVoicings(services)).toEqual([{ ...VOICING, notes: INVERTED_NOTES }]);
   });
 
   it('is unchanged by Save as copy', async () => {
@@ -41,7 +42,7 @@ describe('an unused custom voicing', () => {
 
     await pressButton('Save as copy');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([
+    expect(await readCustomVoicings(services)).toMatchObject([
       VOICING,
       { name: 'Dawn copy', notes: INVERTED_NOTES },
     ]);
@@ -54,7 +55,7 @@ describe('an unused custom voicing', () => {
 
     await pressButton('Save changes');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([VOICING, { notes: [88, 91, 96] }]);
+    expect(await readCustomVoicings(services)).toMatchObject([VOICING, { notes: [88, 91, 96] }]);
   });
 
   it('needs Pro to become a non-triad', async () => {
@@ -99,7 +100,7 @@ describe('a custom voicing in use', () => {
 
     await pressButton(buttonName);
 
-    expect(await loadCustomVoicings(services)).toMatchObject(expectedVoicings);
+    expect(await readCustomVoicings(services)).toMatchObject(expectedVoicings);
   });
 
   it('is renamed without confirmation', async () => {
@@ -108,7 +109,7 @@ describe('a custom voicing in use', () => {
 
     await pressButton('Save changes');
 
-    expect(await loadCustomVoicings(services)).toEqual([{ ...VOICING, name: 'Dusk' }]);
+    expect(await readCustomVoicings(services)).toEqual([{ ...VOICING, name: 'Dusk' }]);
   });
 });
 
@@ -134,7 +135,7 @@ describe('Back', () => {
     it('asks for confirmation after the hardware back button', async () => {
       await launchAndInvert();
 
-      await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await pressHardwareBack();
 
       expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
     });
@@ -146,7 +147,7 @@ describe('Back', () => {
 
     await pressButton('Keep editing');
 
-    expect(getActiveKeyNames()).toEqual(['E5', 'G5', 'C6']);
+    expect(listActiveKeyNames()).toEqual(['E5', 'G5', 'C6']);
   });
 
   it('leaves without saving after Discard', async () => {
@@ -156,6 +157,6 @@ describe('Back', () => {
     await pressButton('Discard');
 
     expect(queryFactoryHeading()).toBeOnTheScreen();
-    expect(await loadCustomVoicings(services)).toEqual([VOICING]);
+    expect(await readCustomVoicings(services)).toEqual([VOICING]);
   });
 });

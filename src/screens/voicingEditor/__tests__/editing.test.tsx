@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { PHONE_WINDOW, pressButton, runAndSettle } from '../../../../test/support/app';
+import { spyOnAuditions } from '../../../../test/support/chordFactory';
 import {
-  getActiveKeyNames,
+  listActiveKeyNames,
   launchBuilder,
   launchCustomVoicingEditor,
   launchFactoryVoicingEditor,
@@ -17,10 +18,6 @@ const NOTE_NAME_PATTERN = /^[A-G][♯♭]?-?\d$/;
 
 function launchWithNotes(notes) {
   return launchCustomVoicingEditor(createCustomVoicing(notes, 'Dawn', new Date(0)));
-}
-
-function getPlayedChords(auditionChord) {
-  return auditionChord.mock.calls.map(([chord]) => chord.notes.map(({ note }) => note));
 }
 
 describe('piano keys', () => {
@@ -61,7 +58,7 @@ describe('piano keys', () => {
 
     await pressKeys('D4');
 
-    expect(getActiveKeyNames()).not.toContain('D4');
+    expect(listActiveKeyNames()).not.toContain('D4');
     expect(screen.getByText('8 notes is the limit. Remove one first.')).toBeOnTheScreen();
   });
 });
@@ -124,11 +121,11 @@ describe('edit buttons', () => {
     ['Play chord', [60, 64, 67]],
   ])('%s on C major plays %j', async (buttonName, expectedNotes) => {
     const { audio } = await launchFactoryVoicingEditor();
-    const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+    const listAuditionedChords = spyOnAuditions(audio);
 
     await pressButton(buttonName);
 
-    expect(getPlayedChords(auditionChord)).toEqual([expectedNotes]);
+    expect(listAuditionedChords()).toEqual([expectedNotes]);
   });
 
   it.each([
@@ -145,11 +142,11 @@ describe('edit buttons', () => {
   it('plays nothing when the last note is removed', async () => {
     const { audio } = await launchBuilder();
     await pressKeys('C4');
-    const auditionChord = jest.spyOn(audio.synth, 'auditionChord');
+    const listAuditionedChords = spyOnAuditions(audio);
 
     await pressButton('Remove C4');
 
-    expect(auditionChord).not.toHaveBeenCalled();
+    expect(listAuditionedChords()).toEqual([]);
   });
 });
 
@@ -167,6 +164,6 @@ describe('Undo', () => {
 
     await pressButton('Undo');
 
-    expect(getActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
+    expect(listActiveKeyNames()).toEqual(['E4', 'G4', 'C5']);
   });
 });

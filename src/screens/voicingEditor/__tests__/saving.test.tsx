@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, runAndSettle } from '../../../../test/support/app';
+import { enterText, pressButton } from '../../../../test/support/app';
+import { doubleTapButton } from '../../../../test/support/interactions';
 import { buyPlan } from '../../../../test/support/paywall';
 import {
-  getActiveKeyNames,
+  listActiveKeyNames,
   launchBuilder,
   launchFactoryVoicingEditor,
-  loadCustomVoicings,
+  readCustomVoicings,
   pressKeys,
 } from '../../../../test/support/voicingEditor';
 
@@ -38,7 +39,7 @@ describe('the name', () => {
     await pressButton('Save as Custom');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-    expect(await loadCustomVoicings(services)).toEqual([]);
+    expect(await readCustomVoicings(services)).toEqual([]);
   });
 
   it('is stored trimmed, with up to 40 code points', async () => {
@@ -47,7 +48,7 @@ describe('the name', () => {
 
     await pressButton('Save as Custom');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([{ name: '🎹'.repeat(40) }]);
+    expect(await readCustomVoicings(services)).toMatchObject([{ name: '🎹'.repeat(40) }]);
   });
 });
 
@@ -64,7 +65,7 @@ describe('saving a new voicing', () => {
 
     await pressButton('Save as Custom');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([{ notes: [127] }]);
+    expect(await readCustomVoicings(services)).toMatchObject([{ notes: [127] }]);
   });
 
   it('names an existing voicing with the same notes', async () => {
@@ -77,14 +78,10 @@ describe('saving a new voicing', () => {
 
   it('stores one voicing for a double tap', async () => {
     const services = await launchFactoryVoicingEditor();
-    const saveButton = screen.getByRole('button', { name: 'Save as Custom' });
 
-    await runAndSettle(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await doubleTapButton('Save as Custom');
 
-    expect(await loadCustomVoicings(services)).toHaveLength(1);
+    expect(await readCustomVoicings(services)).toHaveLength(1);
   });
 
   it('reports where the voicing is stored', async () => {
@@ -118,7 +115,7 @@ describe('a failed save', () => {
 
     await pressButton('Save as Custom');
 
-    expect(await loadCustomVoicings(services)).toMatchObject([
+    expect(await readCustomVoicings(services)).toMatchObject([
       { name: 'Dawn', notes: [64, 67, 72] },
     ]);
   });
@@ -138,7 +135,7 @@ describe('saving a non-triad without Pro', () => {
 
     await pressButton('Close');
 
-    expect(await loadCustomVoicings(services)).toEqual([]);
+    expect(await readCustomVoicings(services)).toEqual([]);
   });
 
   it('keeps the draft when the Paywall is closed', async () => {
@@ -146,7 +143,7 @@ describe('saving a non-triad without Pro', () => {
 
     await pressButton('Close');
 
-    expect(getActiveKeyNames()).toEqual(['C4', 'E4', 'G4', 'B4']);
+    expect(listActiveKeyNames()).toEqual(['C4', 'E4', 'G4', 'B4']);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dawn');
   });
 
@@ -155,7 +152,7 @@ describe('saving a non-triad without Pro', () => {
 
     await buyPlan();
 
-    expect(await loadCustomVoicings(services)).toMatchObject([
+    expect(await readCustomVoicings(services)).toMatchObject([
       { name: 'Dawn', notes: [60, 64, 67, 71] },
     ]);
   });
@@ -181,7 +178,7 @@ describe('Add to Jam or Song', () => {
 
     await addToJam();
 
-    const [savedVoicing] = await loadCustomVoicings(services);
+    const [savedVoicing] = await readCustomVoicings(services);
     expect(services.sqlite.dumpTables().jamPads).toMatchObject([{ voicingId: savedVoicing.id }]);
   });
 

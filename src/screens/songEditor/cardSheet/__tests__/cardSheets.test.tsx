@@ -8,8 +8,8 @@ import {
 } from '../../../../../test/support/app';
 import { buildSongWithChords } from '../../../../../test/support/chordSymbols';
 import { buyPlan, queryPaywall } from '../../../../../test/support/paywall';
-import { launchSectionEditor } from '../../../../../test/support/sectionEditing';
 import { buildSongWithCards } from '../../../../../test/support/songBuilders';
+import { launchEditor, launchSectionEditor } from '../../../../../test/support/songEditor';
 import type { ChordCard } from '../../../../types/song';
 
 /** Opens the sheet of the first card. */
@@ -69,7 +69,7 @@ describe('Chord Card sheet', () => {
   });
 
   it('does not audition a change while the song plays', async () => {
-    await launchSectionEditor(buildSongWithCards([{ beats: 16 }]));
+    await launchEditor(buildSongWithCards([{ beats: 16 }]));
     await pressButton('Play song');
     await pressButton(/^C, 16 beats/);
     await pressControl('radio', 'Down');

@@ -4,13 +4,13 @@ import { pressButton } from '../../../../../test/support/app';
 import { buildSongWithChords } from '../../../../../test/support/chordSymbols';
 import { openDataStores } from '../../../../../test/support/dataStores';
 import { buyPlan, queryPaywall } from '../../../../../test/support/paywall';
-import { launchSectionEditor } from '../../../../../test/support/sectionEditing';
 import {
   buildCard,
   buildSection,
   buildSong,
   buildSongWithCards,
 } from '../../../../../test/support/songBuilders';
+import { launchSectionEditor } from '../../../../../test/support/songEditor';
 import { MAX_CARD_COUNT } from '../../../../types/limits';
 
 async function openSongMenu(chordNames: string, options = {}) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../../../test/support/app';
-import { launchSectionEditor } from '../../../../../test/support/sectionEditing';
 import { buildSongWithCards } from '../../../../../test/support/songBuilders';
+import { launchSectionEditor } from '../../../../../test/support/songEditor';
 
 const OVERLONG_LYRICS = 'a'.repeat(2001);
 

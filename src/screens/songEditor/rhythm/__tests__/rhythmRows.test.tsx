@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../../../test/support/app';
 import { buyPlan, queryPaywall } from '../../../../../test/support/paywall';
-import { launchSectionEditor } from '../../../../../test/support/sectionEditing';
 import { buildSong, buildSongWithCards } from '../../../../../test/support/songBuilders';
+import { launchSectionEditor } from '../../../../../test/support/songEditor';
 import type { Section } from '../../../../types/song';
 
 function launchWithSection(section: Partial<Section>, options = {}) {
