@@ -16,12 +16,18 @@ interface FilterOptions {
   isUnlockedFirst: boolean;
 }
 
+/** The sort is stable, so the voicings of one import keep their file order. */
+function compareNewestFirst(first: Voicing, second: Voicing): number {
+  if (first.createdAt === second.createdAt) return 0;
+  return first.createdAt > second.createdAt ? -1 : 1;
+}
+
 /** Factory voicings, then custom ones from newest to oldest. The search index is keyed by this array. */
 function useSearchableVoicings(): readonly Voicing[] {
   const { clock } = useServices().audio;
   const customVoicings = useVoicings((state) => state.customVoicings);
   const voicings = useMemo(
-    () => FACTORY_VOICINGS.concat([...customVoicings].reverse()),
+    () => FACTORY_VOICINGS.concat([...customVoicings].sort(compareNewestFirst)),
     [customVoicings],
   );
 

@@ -81,7 +81,7 @@ describe('filters', () => {
 
   it('mounts only the visible rows of 2,000 custom voicings', async () => {
     const customVoicings = listIndexes(2000).map((index) =>
-      buildCustomVoicing({ name: `Idea ${index}` }),
+      buildCustomVoicing({ name: `Idea ${index}`, createdAt: new Date(index).toISOString() }),
     );
     await launchChordFactory({ customVoicings });
     await pressControl('switch', 'My Chords');

@@ -119,7 +119,10 @@ describe('Delete', () => {
 });
 
 describe('Delete unused', () => {
-  const customVoicings = [VOICING, buildCustomVoicing({ name: 'Spare' })];
+  const customVoicings = [
+    VOICING,
+    buildCustomVoicing({ name: 'Spare', createdAt: '2030-01-01T00:00:00.000Z' }),
+  ];
 
   it('deletes only the unused voicings after confirmation', async () => {
     await launchCustomVoicingList({ customVoicings, songs: [SONG] });

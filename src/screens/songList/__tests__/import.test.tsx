@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../../test/support/app';
+import { listVoicingNames } from '../../../../test/support/chordFactory';
 import {
   buildChord,
   buildMelody,
@@ -139,6 +140,18 @@ describe('preset import', () => {
     await pressButton('Open My Chords');
     expect(screen.getByRole('heading', { name: 'Chord Factory' })).toBeOnTheScreen();
     expect(screen.getByText('Glass')).toBeOnTheScreen();
+  });
+
+  it('lists the imported chords in file order', async () => {
+    const chords = [
+      { name: 'Glass', notes: [48, 62, 63, 70] },
+      { name: 'Amber', notes: [50, 64, 65, 72] },
+    ];
+    await launchAndImport(encodeText(JSON.stringify({ progression: { chords } })));
+
+    await pressButton('Open My Chords');
+
+    expect(listVoicingNames()).toEqual(['Glass', 'Amber']);
   });
 
   it('reports that a second import adds nothing', async () => {
