@@ -12,6 +12,8 @@ import { type ArrangePreview, useSongPreview } from '../useSongPreview';
 
 interface AddCardSheetProps {
   sectionId: string;
+  /** Called on closing, when at least one card was added. */
+  onAdded: () => void;
   onClose: () => void;
 }
 
@@ -20,7 +22,11 @@ function getSectionCards(song: Song, sectionId: string): ChordCard[] {
 }
 
 /** Stays open after a selection, so that each further chord takes one tap. */
-export function AddCardSheet({ sectionId, onClose }: AddCardSheetProps): ReactElement | null {
+export function AddCardSheet({
+  sectionId,
+  onAdded,
+  onClose,
+}: AddCardSheetProps): ReactElement | null {
   const [addedCardCount, setAddedCardCount] = useState(0);
   const song = useSongEditor((state) => state.song);
   const undoEdit = useSongEditor((state) => state.undoEdit);
@@ -47,6 +53,11 @@ export function AddCardSheet({ sectionId, onClose }: AddCardSheetProps): ReactEl
     setAddedCardCount((count) => count - 1);
   }
 
+  function closeSheet(): void {
+    if (addedCardCount > 0) onAdded();
+    onClose();
+  }
+
   const undoButton = (
     <IconButton
       icon="undo"
@@ -64,7 +75,7 @@ export function AddCardSheet({ sectionId, onClose }: AddCardSheetProps): ReactEl
       position={{ sectionId, cardIndex: cards.length }}
       headerTrailing={undoButton}
       onSelect={addCard}
-      onClose={onClose}
+      onClose={closeSheet}
     />
   );
 }

@@ -37,7 +37,7 @@ export const SectionPanel = memo(function SectionPanel({
   onOpenCard,
 }: SectionPanelProps): ReactElement {
   const page = useCardPage(section, viewportStore);
-  const { scrollRef, scrollViewProps, handleGridLayout } = useCardScroll({
+  const { scrollRef, scrollViewProps, handleGridLayout, scrollToCard } = useCardScroll({
     sectionId: section.id,
     page,
     columnCount,
@@ -65,6 +65,7 @@ export const SectionPanel = memo(function SectionPanel({
         directionalLockEnabled
       >
         <View className="grow gap-3 px-3 pb-4 pt-0.5 tablet:gap-5 tablet:px-4">
+          <MutedCardsNotice cards={section.cards} />
           {section.cards.length > 0 && (
             <View onLayout={handleGridLayout}>
               <CardGrid
@@ -76,7 +77,6 @@ export const SectionPanel = memo(function SectionPanel({
               />
             </View>
           )}
-          <MutedCardsNotice cards={section.cards} />
           <MissingBeatsNotice section={section} beatsPerBar={beatsPerBar} />
           <SectionSuggestions section={section} />
           <DrumRow section={section} />
@@ -84,7 +84,13 @@ export const SectionPanel = memo(function SectionPanel({
           <LyricsRow section={section} />
         </View>
       </Animated.ScrollView>
-      {activeSheet === 'addCard' && <AddCardSheet sectionId={section.id} onClose={closeSheet} />}
+      {activeSheet === 'addCard' && (
+        <AddCardSheet
+          sectionId={section.id}
+          onAdded={() => scrollToCard(page.cards.length - 1)}
+          onClose={closeSheet}
+        />
+      )}
       {activeSheet === 'menu' && (
         <SectionMenu
           section={section}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   enterText,
@@ -11,6 +12,7 @@ import { buyPlan, queryPaywall } from '../../../../../test/support/paywall';
 import { buildSongWithCards } from '../../../../../test/support/songBuilders';
 import { launchEditor, launchSectionEditor } from '../../../../../test/support/songEditor';
 import type { ChordCard } from '../../../../types/song';
+import { CardGrid } from '../../cards/CardGrid';
 
 /** Opens the sheet of the first card. */
 async function openCardSheet(cards: Partial<ChordCard>[] = [{}], options = {}) {
@@ -198,6 +200,20 @@ describe('Add chords sheet', () => {
     await pressButton('Rest');
     await pressButton('Add C, close');
     expect((await readSection()).chordNames).toBe('G C Rest C');
+  });
+
+  it('scrolls to the row of the added card when it closes', async () => {
+    await openAddCardSheet(buildSongWithChords('C G Am F'));
+    await pressButton('Add C, close');
+    const layout = { x: 0, y: 20, width: 300, height: 300 };
+    await runAndSettle(() =>
+      fireEvent(screen.UNSAFE_getByType(CardGrid), 'layout', { nativeEvent: { layout } }),
+    );
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressButton('Close');
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 220, animated: true });
   });
 
   it('undoes the last added card', async () => {
