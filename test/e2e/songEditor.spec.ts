@@ -8,6 +8,8 @@ import { filterEventsByType, parseMidiTracks } from '../support/parsedMidi';
 /** Longer than the delay after which a held item can be dragged. */
 const DRAG_HOLD_DURATION_MS = 1000;
 const DRAG_STEP_COUNT = 20;
+/** A sortable grid starts no drag from a press that arrives immediately after it mounts. */
+const GRID_MOUNT_DELAY_MS = 1000;
 
 function getPanel(page, sectionLabel) {
   return page.getByTestId(`section-panel-${sectionLabel}`);
@@ -30,6 +32,7 @@ async function addProgression(page, sectionLabel) {
 
 async function dragItem(page, source, destination) {
   await source.hover();
+  await page.waitForTimeout(GRID_MOUNT_DELAY_MS);
   const { x, y, width, height } = await destination.boundingBox();
   await page.mouse.down();
   await page.waitForTimeout(DRAG_HOLD_DURATION_MS);
