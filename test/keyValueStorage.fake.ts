@@ -7,8 +7,5 @@ export function createFakeKeyValueStorage(): KeyValueStorage {
     async setItem(key, value) {
       valuesByKey.set(key, value);
     },
-    async removeItem(key) {
-      valuesByKey.delete(key);
-    },
   };
 }

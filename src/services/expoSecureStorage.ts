@@ -10,5 +10,4 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
 export const expoSecureStorage: KeyValueStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

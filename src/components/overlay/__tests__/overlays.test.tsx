@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import {
   advanceTime,
@@ -11,6 +11,7 @@ import {
   runAndSettle,
 } from '../../../../test/support/app';
 import { listOverlayTitles } from '../../../../test/support/elements';
+import { pressHardwareBack } from '../../../../test/support/interactions';
 import { queryPaywall } from '../../../../test/support/paywall';
 import { buildSong } from '../../../../test/support/songBuilders';
 import { chooseSongAction, launchSongList } from '../../../../test/support/songList';
@@ -20,10 +21,6 @@ const OPENING_DURATION_MS = 500;
 function pressBackdrop() {
   const backdrop = screen.getByTestId('overlay-backdrop', { includeHiddenElements: true });
   return runAndSettle(() => fireEvent.press(backdrop));
-}
-
-function pressAndroidBack() {
-  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 async function openStrumFeelSheet() {
@@ -105,14 +102,14 @@ if (Platform.OS === 'android') {
       await launchApp({ padVoicingIds: ['c-major-close'] });
       await pressButton('Jam menu');
       await pressButton('Remove all pads');
-      await pressAndroidBack();
+      await pressHardwareBack();
       expect(listOverlayTitles()).toEqual(['Your pads']);
     });
 
     it('closes the Paywall and keeps the sheet beneath it', async () => {
       await openStrumFeelSheet();
       await pressControl('radio', 'Alternate, locked');
-      await pressAndroidBack();
+      await pressHardwareBack();
       expect(queryPaywall()).toBeNull();
       expect(listOverlayTitles()).toEqual(['Strum feel']);
     });
